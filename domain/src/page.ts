@@ -1,0 +1,5 @@
+/** A list as the API returns it. */
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

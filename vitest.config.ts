@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/test/**/*.test.ts'] } },
+      'server/vitest.config.ts',
+    ],
+  },
+});
