@@ -1,0 +1,83 @@
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+
+import { answerError, unknownRoute } from './http/errors';
+import { employeeGuard, hrGuard, type Guard } from './http/guards';
+import { healthRoutes } from './http/health';
+import { MAX_BODY_BYTES, readInputStrictly } from './http/input';
+import { loggerOf, logResponse, type LogOptions } from './http/logging';
+import { serveOpenApi } from './http/openapi';
+import type { Api, Routes } from './http/routes';
+import type { Services } from './services';
+
+// prettier-ignore
+const EMPLOYEE_ROUTES: Routes[] = [
+];
+
+// prettier-ignore
+const HR_ROUTES: Routes[] = [
+];
+
+/** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */
+export const DEFAULT_RATE_LIMIT = 3000;
+
+export interface AppOptions {
+  /** Requests a minute for each employee, and for each company's HR system. */
+  rateLimit?: number;
+  /** Nothing is logged without it. */
+  log?: LogOptions;
+}
+
+interface Scope {
+  routes: Routes[];
+  prefix?: string;
+  access?: { scheme: 'employee' | 'hrKey'; guard: Guard };
+}
+
+function addScope(app: FastifyInstance, services: Services, { routes, prefix, access }: Scope): void {
+  void app.register(
+    async (scope) => {
+      scope.addHook('onRoute', (route) => {
+        route.schema = { security: access ? [{ [access.scheme]: [] }] : [], ...route.schema };
+      });
+      if (access) {
+        scope.addHook('onRequest', (request, reply) => {
+          void reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+          return access.guard(request, reply);
+        });
+      }
+      for (const add of routes) void scope.register(async (area) => add(area as Api, services));
+    },
+    { prefix },
+  );
+}
+
+export async function buildApp(services: Services, options: AppOptions = {}): Promise<FastifyInstance> {
+  const { rateLimit = DEFAULT_RATE_LIMIT, log } = options;
+  const app = Fastify({
+    logger: log ? loggerOf(log) : false,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 300 },
+    frameworkErrors: answerError,
+    // A request on an open connection is still served while the server shuts down.
+    return503OnClosing: false,
+  });
+  app.decorateRequest('account').decorateRequest('company');
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(unknownRoute(), request, reply));
+  if (log) app.addHook('onResponse', logResponse);
+  readInputStrictly(app);
+  await serveOpenApi(app);
+
+  addScope(app, services, { routes: [healthRoutes] });
+  addScope(app, services, {
+    routes: EMPLOYEE_ROUTES,
+    access: { scheme: 'employee', guard: employeeGuard(services, rateLimit) },
+  });
+  addScope(app, services, {
+    routes: HR_ROUTES,
+    prefix: '/hr',
+    access: { scheme: 'hrKey', guard: hrGuard(services, rateLimit) },
+  });
+  return app;
+}

@@ -1,0 +1,41 @@
+#!/usr/bin/env node
+import { Command, CommanderError } from 'commander';
+
+import manifest from '../../../package.json' with { type: 'json' };
+import { COMMANDS } from './commands';
+
+const FAILED = 1;
+const MISUSED = 2;
+
+const program = new Command('timecard')
+  .description('Clocking, time reports, absence, expenses and payslips: the server, and the tools for HR.')
+  .version(manifest.version)
+  .enablePositionalOptions()
+  .showHelpAfterError('Add --help to see how the command is used.')
+  .addHelpText(
+    'after',
+    `
+Storage is the PostgreSQL database in DATABASE_URL, or else a SQLite file in
+TIMECARD_DATA_DIR (by default ~/.timecard).
+The exit code is 0 when done, ${FAILED} when refused or failed, and ${MISUSED} for wrong usage.
+
+Example:
+  timecard demo`,
+  )
+  .exitOverride();
+for (const addCommands of COMMANDS) addCommands(program);
+
+// A reader such as `head` may stop listening.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code === 'EPIPE') process.exit();
+  throw error;
+});
+
+program.parseAsync().catch((error: Error) => {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode === 0 ? 0 : MISUSED;
+    return;
+  }
+  console.error(`error: ${error.message}`);
+  process.exitCode = FAILED;
+});

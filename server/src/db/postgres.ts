@@ -1,0 +1,58 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+import type { Database } from './database';
+import { codeOf, DatabaseAway } from './errors';
+
+const MAX_CONNECTIONS = 8;
+const CONNECT_TIMEOUT_MS = 10_000;
+const MAX_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_PARAMETERS = 40;
+
+// Connection faults, exhausted resources, shutdown, a standby after failover, and a lost deadlock.
+const AWAY_CODES = /^(08|53|57P|25006|40P01)/;
+
+const statementNames = new Map<string, string>();
+
+/** A statement with a name is planned once for each connection. */
+function nameOf(text: string, { length }: readonly unknown[]): string | undefined {
+  if (length === 0 || length > MAX_PREPARED_PARAMETERS) return undefined;
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function preparing(client: pg.PoolClient): PostgresPoolClient {
+  let isBroken = false;
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ name: nameOf(text, values), text, values }).catch((error: Error) => {
+      if (error instanceof pg.DatabaseError && !AWAY_CODES.test(codeOf(error))) throw error;
+      isBroken = true;
+      throw new DatabaseAway(error);
+    });
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (discard?: boolean) => client.release(discard || isBroken),
+  };
+}
+
+export function connectPostgres(connectionString: string): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: MAX_CONNECTIONS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'timecard',
+  });
+  // A lost connection fails its next query and is replaced. Unheard, the event would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const connect = (): Promise<PostgresPoolClient> =>
+    pool.connect().then(preparing, (error: Error) => Promise.reject(new DatabaseAway(error)));
+  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
+}

@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+
+import { instant, parse, PHONE_TIME_HEADER, text } from '@timecard/domain';
+import type { FastifyRequest } from 'fastify';
+import { object } from 'yup';
+
+import type { Author } from '../writes/write';
+
+const KEY_HEADER = 'Idempotency-Key';
+
+export const writeHeaders = object({ [KEY_HEADER]: text(200).min(1), [PHONE_TIME_HEADER]: instant() });
+
+type Request = Pick<FastifyRequest, 'headers' | 'method' | 'url' | 'body'>;
+
+function fromHeaders({ headers, method, url }: Request, body: unknown): Omit<Author, 'employeeId' | 'by'> {
+  const { [KEY_HEADER]: key, [PHONE_TIME_HEADER]: phoneTime } = parse(writeHeaders, {
+    [KEY_HEADER]: headers['idempotency-key'],
+    [PHONE_TIME_HEADER]: headers['phone-time'],
+  });
+  if (key === undefined) return { phoneTime };
+  // A checked body has its fields in the schema's order, so equal bodies give equal text.
+  const fingerprint = createHash('sha256')
+    .update(JSON.stringify([method, url, body]))
+    .digest('base64url');
+  return { phoneTime, idempotency: { key, fingerprint } };
+}
+
+/** The signed-in employee as a write's author. `compared` is what must match when a key is sent again. */
+export const authorOf = (
+  request: Request & Pick<FastifyRequest, 'account'>,
+  compared: unknown = request.body,
+): Author => ({ employeeId: request.account.employee.id, by: 'employee', ...fromHeaders(request, compared) });
+
+/** HR as the author of a write to someone's records. */
+export const hrAuthorOf = (request: Request, employeeId: string): Author => ({
+  employeeId,
+  by: 'hr',
+  idempotency: fromHeaders(request, request.body).idempotency,
+});

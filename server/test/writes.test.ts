@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import { notFound } from '@timecard/domain';
+import { expect, test } from 'vitest';
+
+import { rowSet } from '../src/db/bulk';
+import { startCompany } from './support/harness';
+
+const announcing = (action) => async (write) => {
+  write.announce({ type: 'test', action, recordId: '1', record: { done: true } });
+  return action;
+};
+const authorOf = ({ id }) => ({ employeeId: id, by: 'employee' });
+const storedActions = async (db) =>
+  (await db.selectFrom('changes').select('action').execute()).map(({ action }) => action).sort();
+
+test('a refusal or a fault in a group fails only its own write', async () => {
+  const { services, db, company, addEmployee } = await startCompany();
+  const failing = (fail) => async (write) => {
+    await announcing('failed')(write);
+    fail(write);
+  };
+  const rules = [
+    announcing('first'),
+    failing(() => {
+      throw notFound();
+    }),
+    failing(() => JSON.parse('{')),
+    failing((write) => write.store(rowSet('migrations', [{ name: '001-companies' }]))),
+    announcing('last'),
+  ];
+  const people = await Promise.all(rules.map(() => addEmployee(company)));
+
+  const results = await Promise.allSettled(
+    rules.map((rule, index) => services.writer.grouped(authorOf(people[index]), rule)),
+  );
+
+  expect(results.map(({ status }) => status === 'fulfilled')).toEqual([true, false, false, false, true]);
+  expect(await storedActions(db)).toEqual(['first', 'last']);
+});
+
+test('a refusal rolls back what a sole write did, and its key is not remembered', async () => {
+  const { services, db, employee } = await startCompany();
+  const author = { ...authorOf(employee), idempotency: { key: randomUUID(), fingerprint: 'a' } };
+
+  const refused = services.writer.alone(author, async ({ trx }) => {
+    await trx.updateTable('employees').set({ title: 'Changed' }).execute();
+    throw notFound();
+  });
+
+  await expect(refused).rejects.toMatchObject({ code: 'not_found' });
+  expect(await db.selectFrom('employees').select('title').execute()).toEqual([{ title: '' }]);
+  expect(await services.writer.alone(author, announcing('once'))).toBe('once');
+  expect(await services.writer.alone(author, announcing('twice'))).toBe('once');
+  expect(await db.selectFrom('changes').select('record').execute()).toEqual([{ record: { done: true } }]);
+});
