@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { TOUCH_TARGET } from '@/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+// Browsers wait 50 ms before showing a press, unless told not to.
+const AT_ONCE = { delayPressIn: 0 };
+
+/** The base of all that can be tapped: large enough for a thumb, and dimmed while pressed. */
+export function Tappable({ style, ...props }: TappableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...AT_ONCE}
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+
+import { TYPE, useTheme, type Colors, type Tone } from '@/theme';
+
+export type Ink = Tone | 'text' | 'secondary' | 'muted' | 'onInk' | 'onHeader' | 'onHeaderMuted';
+
+export const inkOf = (colors: Colors, ink: Ink): string =>
+  ink in colors.tones ? colors.tones[ink as Tone].ink : colors[ink as Exclude<Ink, Tone>];
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  color?: Ink;
+  centered?: boolean;
+  /** Digits of equal width, for times and sums that tick or line up. */
+  numeric?: boolean;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text(props: Props): ReactNode {
+  const { variant = 'body', color = 'text', centered, numeric, level, style, ...rest } = props;
+  const { colors } = useTheme();
+  return (
+    <PlainText
+      maxFontSizeMultiplier={2}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        variants[variant],
+        { color: inkOf(colors, color) },
+        centered && styles.centered,
+        numeric && styles.numeric,
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(TYPE);
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+
+import { useT } from '@/i18n';
+import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+import { useTheme } from '@/theme';
+
+import { LINKING } from './linking';
+import type { PageParams, StackParams, TabParams } from './routes';
+import { PAGES, TABS } from './screens';
+import { TAB_ICONS, TabBar } from './tab-bar';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+// `screens.ts` has checked each screen against its own params.
+type Load = () => ComponentType;
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {(Object.keys(TAB_ICONS) as (keyof TabParams)[]).map(
+        (name) => TABS[name] && <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />,
+      )}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator({ signedIn }: { signedIn: boolean }): ReactNode {
+  const t = useT();
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [scheme, colors]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
+              <Stack.Screen key={name} name={name} getComponent={PAGES[name]!.load as Load} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Time: { periodId?: string } | undefined;
+  Absence: undefined;
+  Expenses: undefined;
+  Profile: undefined;
+};
+
+/** The screens that open over the tabs. Params are strings, since a browser keeps them in its address. */
+export type PageParams = {
+  Settings: undefined;
+  Unsent: undefined;
+  /** `forgotten` opens it with a suggested end for a shift that ran too long. */
+  Entry: { date: string; entryId?: string; forgotten?: 'yes' };
+};
+
+export type StackParams = PageParams & {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+export type Navigation = NativeStackNavigationProp<StackParams>;
+
+/** What a tab or a page is given. */
+export interface RouteProps<Name extends keyof (PageParams & TabParams)> {
+  navigation: Navigation;
+  route: RouteProp<PageParams & TabParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

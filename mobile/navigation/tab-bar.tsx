@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Tappable, Text, type IconName } from '@/components';
+import { useT } from '@/i18n';
+import { hapticTick } from '@/services/haptics';
+import { PAGE_COLUMN, RADIUS, TAB_BAR_HEIGHT, themedStyles } from '@/theme';
+
+import type { TabParams } from './routes';
+
+/** In the order shown. */
+export const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home',
+  Time: 'clock',
+  Absence: 'absence',
+  Expenses: 'receipt',
+  Profile: 'user',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const selected = index === state.index;
+          const color = selected ? 'primary' : 'muted';
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`common.tabs.${name}`)}
+              onPress={() => {
+                hapticTick();
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                if (!selected) navigation.navigate(name, route.params);
+              }}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, selected && styles.selected]}>
+                <Icon name={TAB_ICONS[name]} color={color} />
+              </View>
+              <Text
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  tabs: { ...PAGE_COLUMN, flexDirection: 'row', minHeight: TAB_BAR_HEIGHT },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  pill: { paddingVertical: 3, paddingHorizontal: 16, borderRadius: RADIUS.round, overflow: 'hidden' },
+  selected: { backgroundColor: colors.tones.primary.tint },
+}));

@@ -1,0 +1,2 @@
+export const hapticTick = (): void => undefined;
+export const hapticSuccess = (): void => undefined;

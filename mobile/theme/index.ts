@@ -1,0 +1,3 @@
+export type { Colors, Tone } from './colors';
+export * from './metrics';
+export * from './theme';

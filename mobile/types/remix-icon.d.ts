@@ -1,0 +1,7 @@
+declare module 'react-native-remix-icon/src/icons/*' {
+  import type { ComponentType } from 'react';
+  import type { SvgProps } from 'react-native-svg';
+
+  const Glyph: ComponentType<SvgProps>;
+  export default Glyph;
+}
