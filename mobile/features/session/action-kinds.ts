@@ -1,0 +1,6 @@
+import { ABSENCE_ACTIONS } from '../absence/queued';
+import type { ActionKind } from '../queue/action-kind';
+import { ENTRY_ACTIONS } from '../time/queued';
+
+/** Every kind of action that the queue can send. */
+export const ACTION_KINDS: ActionKind[] = [...ENTRY_ACTIONS, ...ABSENCE_ACTIONS];

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toInstant } from '@timecard/domain';
+import { randomUUID } from 'expo-crypto';
+
+import { currentLanguage } from '@/i18n';
+import { secureStore } from '@/services/secure-store';
+import { serverAddress } from '@/services/server-address';
+
+import type { Device } from './device';
+
+export const thisPhone = (): Device => ({
+  server: serverAddress(),
+  storage: AsyncStorage,
+  secureStore,
+  newId: randomUUID,
+  language: currentLanguage,
+  now: () => toInstant(Date.now()),
+});

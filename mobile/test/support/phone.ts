@@ -1,0 +1,46 @@
+import { createHash, randomBytes, randomFillSync, randomUUID } from 'node:crypto';
+
+/** The native modules that the session rests on, with what a test may set or look at. */
+export const phone = {
+  keychain: new Map(),
+  networkListeners: new Set(),
+  /** The employee who signs in on the company's page, or null to close it. */
+  signsInAs: null,
+  signInUrls: [],
+  reset() {
+    this.keychain.clear();
+    this.signInUrls = [];
+  },
+};
+
+export const secureStoreModule = {
+  getItemAsync: async (key) => phone.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void phone.keychain.set(key, value),
+  deleteItemAsync: async (key) => void phone.keychain.delete(key),
+};
+
+export const networkModule = {
+  addNetworkStateListener(listener) {
+    phone.networkListeners.add(listener);
+    return { remove: () => phone.networkListeners.delete(listener) };
+  },
+};
+
+export const browserModule = {
+  async openAuthSessionAsync(url, redirect) {
+    phone.signInUrls.push(url);
+    if (phone.signsInAs === null) return { type: 'cancel' };
+    const state = new URL(url).searchParams.get('state');
+    return { type: 'success', url: `${redirect}?code=${phone.signsInAs}&state=${state}` };
+  },
+};
+
+export const cryptoModule = {
+  randomUUID,
+  getRandomBytes: randomBytes,
+  getRandomValues: randomFillSync,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  CryptoEncoding: { BASE64: 'base64', HEX: 'hex' },
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    createHash(algorithm).update(text).digest(encoding),
+};
