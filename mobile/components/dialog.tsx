@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState, type ReactNode } from
 import { Animated, Keyboard, ScrollView, View } from 'react-native';
 
 import { useEntrance } from '@/hooks/use-entrance';
+import { useFailureText } from '@/hooks/use-failure-text';
 import { useT } from '@/i18n';
 import { RADIUS, SPACE, themedStyles, type Tone } from '@/theme';
 
@@ -34,6 +35,14 @@ export function useDialog(): Ask {
   const ask = useContext(AskContext);
   if (!ask) throw new Error('useDialog needs a DialogProvider above it.');
   return ask;
+}
+
+/** For `.catch` on an action outside a form: says why it was not saved. */
+export function useFailureDialog(): (error: unknown) => void {
+  const t = useT();
+  const ask = useDialog();
+  const textOf = useFailureText();
+  return (error) => void ask({ tone: 'danger', title: t('common.form.notSaved'), message: textOf(error) });
 }
 
 /** Shows questions one at a time, in the order asked. A double tap asks once. */

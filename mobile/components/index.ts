@@ -1,6 +1,6 @@
 export { Button, IconButton } from './button';
 export { Card, Divider, RowGroup } from './card';
-export { useDialog } from './dialog';
+export { useDialog, useFailureDialog } from './dialog';
 export { FilterPills } from './filter-pills';
 export { FieldRow } from './form/field-row';
 export { FormScreen, FormSheet } from './form/form';

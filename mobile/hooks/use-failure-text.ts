@@ -1,10 +1,10 @@
 import { Refusal } from '@timecard/domain';
 
 import { useLanguage, useT } from '@/i18n';
+import { ConnectionNeeded } from '@/services/connection-needed';
 
 /** Whether a call failed because the API could not be reached. */
-export const needsConnection = (error: unknown): boolean =>
-  error instanceof Error && error.message === 'Connection needed';
+export const needsConnection = (error: unknown): boolean => error instanceof ConnectionNeeded;
 
 /** Turns whatever a call or a rule threw into a sentence for the employee. */
 export function useFailureText(): (error: unknown) => string {

@@ -14,6 +14,6 @@ export const LINKING: LinkingOptions<StackParams> = {
   config: {
     path: 'app',
     initialRouteName: 'Tabs',
-    screens: { SignIn: 'sign-in', Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) },
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) },
   },
 };

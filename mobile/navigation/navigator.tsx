@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 
 import { useT } from '@/i18n';
-import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { useTheme } from '@/theme';
 
 import { LINKING } from './linking';
@@ -28,7 +27,7 @@ function Tabs(): ReactNode {
   );
 }
 
-export function Navigator({ signedIn }: { signedIn: boolean }): ReactNode {
+export function Navigator(): ReactNode {
   const t = useT();
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
@@ -42,16 +41,10 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactNode {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {signedIn ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
-              <Stack.Screen key={name} name={name} getComponent={PAGES[name]!.load as Load} />
-            ))}
-          </>
-        ) : (
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-        )}
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
+          <Stack.Screen key={name} name={name} getComponent={PAGES[name]!.load as Load} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -15,10 +15,11 @@ export type PageParams = {
   Unsent: undefined;
   /** `forgotten` opens it with a suggested end for a shift that ran too long. */
   Entry: { date: string; entryId?: string; forgotten?: 'yes' };
+  AbsenceDetail: { absenceId: string };
+  AbsenceForm: { absenceId?: string } | undefined;
 };
 
 export type StackParams = PageParams & {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Tappable, Text, type IconName } from '@/components';
 import { useT } from '@/i18n';
+import { UnsentBanner } from '@/screens/unsent/unsent-banner';
 import { hapticTick } from '@/services/haptics';
 import { PAGE_COLUMN, RADIUS, TAB_BAR_HEIGHT, themedStyles } from '@/theme';
 
@@ -23,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;

@@ -1,3 +1,4 @@
 export type { Colors, Tone } from './colors';
 export * from './metrics';
 export * from './theme';
+export * from './logo';

@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   ok: 'OK',
   all: 'All',
+  showAll: 'Show all {{count}}',
   today: 'Today',
   loading: 'Loading',
   tryAgain: 'Try again',

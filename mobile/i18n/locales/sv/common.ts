@@ -11,6 +11,7 @@ export const common: typeof english = {
   delete: 'Ta bort',
   ok: 'OK',
   all: 'Alla',
+  showAll: 'Visa alla {{count}}',
   today: 'I dag',
   loading: 'Hämtar',
   tryAgain: 'Försök igen',

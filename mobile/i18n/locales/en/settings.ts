@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  location: 'Location',
+  locationSwitch: 'Add my location when I clock',
+  locationOn: 'Only at the moment you clock in or out. Clocking works the same without it.',
+  locationOff: 'Your employer does not collect location',
+  locationOffDetail: 'The app never reads where you are.',
+  language: 'Language',
+  theme: 'Theme',
+  followPhone: 'Same as phone',
+  light: 'Light',
+  dark: 'Dark',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your data is removed from this phone. You need a connection to sign in again.',
+  unsentTitle_one: 'Sign out with 1 unsent item?',
+  unsentTitle_other: 'Sign out with {{count}} unsent items?',
+  unsentMessage:
+    'Your employer has not received everything yet. It stays on this phone, and is sent only when you sign in here again.',
+  version: 'Timecard {{version}}',
+};

@@ -1,0 +1,38 @@
+import { capitalised, dayOfMonth, monthName, weekdayName } from '@timecard/domain';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components';
+import { useAccount, usePerson } from '@/features/session/context';
+import { useToday } from '@/features/time/hooks';
+import { useLanguage, useT } from '@/i18n';
+import type { RouteProps } from '@/navigation/routes';
+
+import { ClockCard } from './clock-card';
+import { LocationDenied, LocationQuestion } from './location-notices';
+import { LongShiftPrompts, RefusedClockIn, WrongClockNotice } from './shift-prompts';
+import { TodoList } from './todo-list';
+
+export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
+  const t = useT();
+  const language = useLanguage();
+  const today = useToday();
+  const { queries, sendNow } = useAccount();
+  return (
+    <Screen
+      title={t('home.greeting', { name: usePerson()?.firstName })}
+      subtitle={`${capitalised(weekdayName(today, language))} ${dayOfMonth(today)} ${monthName(today, language)}`}
+      actions={[
+        { icon: 'settings', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
+      ]}
+      onRefresh={() => Promise.all([sendNow(), queries.invalidateQueries()])}
+    >
+      <ClockCard />
+      <RefusedClockIn />
+      <LongShiftPrompts />
+      <WrongClockNotice />
+      <LocationDenied />
+      <LocationQuestion />
+      <TodoList />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { describeEntry } from './describe-entry';
+import type { Describer } from './describer';
+
+/** One for each area that queues actions. */
+export const DESCRIBERS: Describer[] = [describeEntry];
