@@ -10,6 +10,9 @@ export const phone = {
   reset() {
     this.keychain.clear();
     this.signInUrls = [];
+    this.locales = [{ languageCode: 'en' }];
+    // `answer` is what the person says when asked for permission, and `fixAfterMs` how slow the GPS is.
+    this.location = { status: 'undetermined', answer: 'granted', fixAfterMs: 500, reads: 0 };
   },
 };
 
@@ -43,4 +46,15 @@ export const cryptoModule = {
   CryptoEncoding: { BASE64: 'base64', HEX: 'hex' },
   digestStringAsync: async (algorithm, text, { encoding }) =>
     createHash(algorithm).update(text).digest(encoding),
+};
+
+export const locationModule = {
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: async () => ({ status: phone.location.status }),
+  requestForegroundPermissionsAsync: async () => ({ status: (phone.location.status = phone.location.answer) }),
+  async getCurrentPositionAsync() {
+    phone.location.reads++;
+    await new Promise((resolve) => setTimeout(resolve, phone.location.fixAfterMs));
+    return { coords: { latitude: 59.33, longitude: 18.07 } };
+  },
 };

@@ -19,6 +19,9 @@ jest.mock('expo-secure-store', () => require('./phone').secureStoreModule);
 jest.mock('expo-network', () => require('./phone').networkModule);
 jest.mock('expo-web-browser', () => require('./phone').browserModule);
 jest.mock('expo-crypto', () => require('./phone').cryptoModule);
+jest.mock('expo-location', () => require('./phone').locationModule);
+jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-linking', () => ({ createURL: (path, { scheme }) => `${scheme}://${path}` }));
 
 // Waiting runs on fake time, so this costs nothing unless a test fails.
