@@ -1,5 +1,13 @@
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
+import { absenceRoutes } from './absences/routes';
+import { invitationRoutes } from './auth/invitation-routes';
+import { decoratePublicUrl, signInRoutes } from './auth/routes';
+import { isDevelopmentApp, type SiteOptions } from './auth/site';
+import { clockRoutes, hrClockRoutes } from './clock/routes';
+import { settingsRoutes } from './companies/routes';
+import { hrEmployeeRoutes } from './employees/routes';
+import { fileRoutes, hrFileRoutes } from './files/routes';
 import { answerError, unknownRoute } from './http/errors';
 import { employeeGuard, hrGuard, type Guard } from './http/guards';
 import { healthRoutes } from './http/health';
@@ -7,20 +15,34 @@ import { MAX_BODY_BYTES, readInputStrictly } from './http/input';
 import { loggerOf, logResponse, type LogOptions } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import type { Api, Routes } from './http/routes';
+import { webAppRoutes } from './operation/web-app';
+import { periodRoutes } from './periods/routes';
+import { profileRoutes } from './profile/routes';
 import type { Services } from './services';
 
 // prettier-ignore
 const EMPLOYEE_ROUTES: Routes[] = [
+  settingsRoutes,
+  clockRoutes,
+  periodRoutes,
+  absenceRoutes,
+  profileRoutes,
+  fileRoutes,
 ];
 
 // prettier-ignore
 const HR_ROUTES: Routes[] = [
+  hrClockRoutes,
+  hrEmployeeRoutes,
+  hrFileRoutes,
 ];
 
 /** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */
 export const DEFAULT_RATE_LIMIT = 3000;
 
-export interface AppOptions {
+export interface AppOptions extends SiteOptions {
+  /** The folder of the app's web build. */
+  webDir?: string;
   /** Requests a minute for each employee, and for each company's HR system. */
   rateLimit?: number;
   /** Nothing is logged without it. */
@@ -69,7 +91,16 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   readInputStrictly(app);
   await serveOpenApi(app);
 
-  addScope(app, services, { routes: [healthRoutes] });
+  decoratePublicUrl(app, options);
+  if (options.allowsDevelopmentApps) {
+    await app.register(import('@fastify/cors'), {
+      origin: (origin, answer) => answer(null, isDevelopmentApp(origin ?? '')),
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    });
+  }
+
+  addScope(app, services, { routes: [healthRoutes, signInRoutes(options), invitationRoutes] });
+  if (options.webDir) addScope(app, services, { routes: [webAppRoutes(options.webDir)] });
   addScope(app, services, {
     routes: EMPLOYEE_ROUTES,
     access: { scheme: 'employee', guard: employeeGuard(services, rateLimit) },

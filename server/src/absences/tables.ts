@@ -8,10 +8,11 @@ export interface AbsenceMarks {
   endedBy: EntryChange['by'] | null;
 }
 
-export interface AbsenceRow extends Omit<AbsenceRequest, 'clockedInAt'>, AbsenceMarks {
-  versionReadByHr: number | null;
-}
+/** A request as HR sees it. */
+export type MarkedAbsence = AbsenceRequest & AbsenceMarks;
 
 export interface AbsenceTables {
-  absences: AbsenceRow;
+  absences: Omit<MarkedAbsence, 'clockedInAt'>;
+  /** The version of each pending request that HR last read. */
+  absenceReadings: { absenceId: string; version: number };
 }

@@ -23,4 +23,5 @@ export interface ChangeTables {
     by: EntryChange['by'];
     at: Instant;
   };
+  feeds: { companyId: string; lastPosition: number };
 }

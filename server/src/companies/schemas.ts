@@ -27,7 +27,7 @@ const timeZone = checked(
   },
   (name) => zoneSpelling(name) !== undefined,
 );
-const country = checked(
+export const country = checked(
   'country',
   {
     en: 'Must be a two-letter country code, such as SE.',

@@ -24,7 +24,7 @@ interface EmployeeTable {
   employeeNumber: string;
   firstName: string;
   lastName: string;
-  /** In lower case, and unique on the server, since it is the name to sign in with. */
+  /** In lower case, and unique in the company. It is the name to sign in with. */
   workEmail: string;
   personalIdNumber: Generated<string>;
   birthDate: CalendarDate | null;
@@ -33,6 +33,15 @@ interface EmployeeTable {
   managerName: Generated<string>;
   employmentStart: CalendarDate;
   employmentEnd: CalendarDate | null;
+  workPhone: Generated<string>;
+  mobilePhone: Generated<string>;
+  privateEmail: Generated<string>;
+  street: Generated<string>;
+  postalCode: Generated<string>;
+  city: Generated<string>;
+  country: Generated<string>;
+  /** The columns that the employee has changed, which imports then leave alone. */
+  editedFields: JSONColumnType<string[], string | undefined>;
   /** The employee's own, which replace the company's. */
   schedules: JSONColumnType<Schedule[], string | undefined>;
   createdAt: Instant;

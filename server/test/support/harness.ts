@@ -12,7 +12,7 @@ import type { EmployeeRow } from '../../src/companies/tables';
 import { openDatabase, type Storage } from '../../src/db/storage';
 import { createServices } from '../../src/services';
 import { runCli } from './cli';
-import { freshStorage } from './storage';
+import { freshStorage, onPostgres } from './storage';
 
 /** A Monday, 12:00 in Stockholm. */
 export const NOW = '2026-09-14T10:00:00.000Z';
@@ -59,7 +59,7 @@ export async function startServer({ now = NOW, storage: shared, ...options }: Se
   const db = await openDatabase(storage);
   let present = toInstant(now);
   const services = createServices(db, () => present);
-  const app = await buildApp(services, options);
+  const app = await buildApp(services, { publicUrl: 'https://time.example.com', ...options });
   onTestFinished(() => app.close().then(() => db.destroy()));
   let count = 0;
 
@@ -125,6 +125,11 @@ export async function startServer({ now = NOW, storage: shared, ...options }: Se
     addCompany,
     addEmployee,
     addToken,
+    /** Another process's view of the same PostgreSQL. On SQLite, whose lock would block this thread, the same app. */
+    async addNode(): Promise<{ client: (secret?: string) => Client }> {
+      if (onPostgres) return startServer({ ...options, now: present, storage });
+      return { client: (secret) => clientOf(app, secret) };
+    },
     client: (secret?: string) => clientOf(app, secret),
     setNow: (instant: string) => void (present = toInstant(instant)),
     cli: (...args: string[]) => runCli(storage, ...args),

@@ -46,4 +46,10 @@ export const createGateway: Migration = async ({ schema }, { text, serialKey }) 
     .addColumn('at', text, required)
     .execute();
   await schema.createIndex('changesInOrder').on('changes').columns(['companyId', 'position', 'id']).execute();
+
+  await schema
+    .createTable('feeds')
+    .addColumn('companyId', text, primaryKey)
+    .addColumn('lastPosition', 'bigint', required)
+    .execute();
 };

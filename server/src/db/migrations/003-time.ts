@@ -54,6 +54,7 @@ const createPeriods: Migration = ({ schema }, { text }) =>
     .addColumn('note', text, required)
     .addColumn('reopenRequestedAt', text)
     .addColumn('reopenRequestNote', text, required)
+    .addColumn('absenceChanged', 'boolean', required)
     .addPrimaryKeyConstraint('periodsByOwner', ['employeeId', 'start'])
     .execute();
 
@@ -73,12 +74,16 @@ const createAbsences: Migration = async ({ schema }, { text }) => {
     .addColumn('decisionSeen', 'boolean', required)
     .addColumn('receivedAt', text)
     .addColumn('version', 'integer', required)
-    .addColumn('versionReadByHr', 'integer')
     .addColumn('changedAfterCompletion', 'boolean', required)
     .addColumn('endedBy', text)
     .execute();
-  await schema.createIndex('absencesByStart').on('absences').columns(['employeeId', 'fromAt']).execute();
   await schema.createIndex('absencesByEnd').on('absences').columns(['employeeId', 'toAt']).execute();
+
+  await schema
+    .createTable('absenceReadings')
+    .addColumn('absenceId', text, primaryKey)
+    .addColumn('version', 'integer', required)
+    .execute();
 };
 
 export const createTime: Migration = async (db, types) => {
