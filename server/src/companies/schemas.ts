@@ -1,5 +1,5 @@
 import { checked, LOCATION_MODES, PERIOD_LENGTHS, text, wholeNumber } from '@timecard/domain';
-import { array, object, string, type InferType } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
 
 /** The IANA spelling of a zone typed in any case, or nothing where there is no such zone. */
 export function zoneSpelling(typed: string): string | undefined {
@@ -68,3 +68,21 @@ export const settingsEditSchema = object({
 });
 
 export type SettingsEdit = InferType<typeof settingsEditSchema>;
+
+export const reasonCodeSchema = object({
+  code: checked(
+    'reason-code',
+    {
+      en: 'Use up to 50 letters, digits, dots, dashes and underscores.',
+      sv: 'Använd högst 50 bokstäver, siffror, punkter, bindestreck och understreck.',
+    },
+    (code) => /^[\p{L}\d_.-]{1,50}$/u.test(code),
+  ).required(),
+});
+
+export const reasonSchema = object({
+  label: text(100).required(),
+  translations: object({ en: text(100).min(1), sv: text(100).min(1) }).default(undefined),
+  requiresDates: boolean().required(),
+  allowsPartDay: boolean().required(),
+});

@@ -19,7 +19,7 @@ const REFUSAL = {
 };
 
 // yup describes every object as having an empty default.
-const jsonSchemaOf = (schema: Schema): unknown =>
+export const jsonSchemaOf = (schema: Schema): object =>
   JSON.parse(
     JSON.stringify(convertSchema(schema), (name, value: unknown) => (name === 'default' ? undefined : value)),
   );

@@ -1,0 +1,5 @@
+import { buildBundles } from './bundles.js';
+import { installDependencies } from './dependencies.js';
+
+installDependencies();
+buildBundles();

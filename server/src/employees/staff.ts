@@ -1,0 +1,62 @@
+import { calendarDate, invalidInput, parse, type CalendarDate, type Page } from '@timecard/domain';
+import { object } from 'yup';
+
+import type { Company } from '../companies/company';
+import { hasLeft } from '../companies/staff';
+import type { EmployeeRow } from '../companies/tables';
+import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import type { Services } from '../services';
+import { ENDS_BEFORE_START, STAFF_FIELDS } from './staff-record';
+
+const LISTED_FIELDS = STAFF_FIELDS.filter((field) => field !== 'personalIdNumber');
+
+export interface ListedEmployee extends Pick<EmployeeRow, 'id' | (typeof LISTED_FIELDS)[number]> {
+  account: 'not_invited' | 'invited' | 'active' | 'left';
+}
+
+export async function listStaff(
+  { db, now }: Services,
+  company: Company,
+  query: PageQuery,
+): Promise<Page<ListedEmployee>> {
+  const [after = ''] = cursorOf(query, 1) ?? [];
+  const limit = limitOf(query);
+  const rows = await db
+    .selectFrom('employees')
+    .leftJoin('passwords', 'passwords.employeeId', 'employees.id')
+    .select(['id', ...LISTED_FIELDS, 'passwords.employeeId as withPassword'])
+    .select((eb) =>
+      eb
+        .selectFrom('invitations')
+        .select((invitations) => invitations.fn.max('expiresAt').as('last'))
+        .whereRef('invitations.employeeId', '=', 'employees.id')
+        .as('invitedUntil'),
+    )
+    .where('companyId', '=', company.id)
+    .where('employeeNumber', '>', after)
+    .orderBy('employeeNumber')
+    .limit(limit + 1)
+    .execute();
+
+  const present = now();
+  const staff = rows.map(({ withPassword, invitedUntil, ...employee }): ListedEmployee => {
+    if (hasLeft(employee.employmentEnd, company, present)) return { ...employee, account: 'left' };
+    if (withPassword) return { ...employee, account: 'active' };
+    return { ...employee, account: invitedUntil && invitedUntil > present ? 'invited' : 'not_invited' };
+  });
+  return pageOf(staff, limit, ({ employeeNumber }) => [employeeNumber]);
+}
+
+export const employmentEndSchema = object({ employmentEnd: calendarDate().nullable().defined() });
+
+/** Sets the last day on which someone can sign in, or with null takes it back. Their records stay. */
+export async function setEmploymentEnd(
+  { db }: Services,
+  employee: EmployeeRow,
+  lastDay: CalendarDate | null,
+): Promise<void> {
+  const { employmentEnd } = parse(employmentEndSchema, { employmentEnd: lastDay });
+  if (employmentEnd && employmentEnd < employee.employmentStart)
+    throw invalidInput(ENDS_BEFORE_START, 'employmentEnd');
+  await db.updateTable('employees').set({ employmentEnd }).where('id', '=', employee.id).execute();
+}

@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { extname, join } from 'node:path';
+
+import fastifyStatic from '@fastify/static';
+
+import { answerError, unknownRoute } from '../http/errors';
+import type { Routes } from '../http/routes';
+
+// react-native-web writes its styles inline. Receipts and payslips are shown from blob: and data: addresses.
+const CONTENT_POLICY = [
+  "default-src 'self'",
+  "style-src 'self' 'unsafe-inline'",
+  ...['img', 'media', 'font', 'connect'].map((kind) => `${kind}-src 'self' blob: data:`),
+  ...['frame', 'object', 'worker'].map((kind) => `${kind}-src 'self' blob:`),
+  "base-uri 'self'",
+  "frame-ancestors 'self'",
+].join('; ');
+
+// No Cross-Origin-Opener-Policy: it would cut the sign-in window off from the app that opened it.
+const HEADERS = {
+  'content-security-policy': CONTENT_POLICY,
+  'permissions-policy': 'camera=(self), geolocation=(self), microphone=()',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  vary: 'accept-encoding',
+};
+
+const NAMED_BY_CONTENT = /[-.][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** Serves the app's web build under /app/. It is one page, which answers for every address that is no file. */
+export const webAppRoutes =
+  (folder: string): Routes =>
+  async (api) => {
+    await api.register(fastifyStatic, {
+      root: folder,
+      serve: false,
+      preCompressed: true,
+      cacheControl: false,
+    });
+    for (const url of ['/', '/app']) api.get(url, (_request, reply) => reply.redirect('/app/'));
+
+    api.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
+      const path = request.params['*'];
+      const file = extname(path) ? path : 'index.html';
+      if (!existsSync(join(folder, file))) return answerError(unknownRoute(), request, reply);
+      const caching = NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+      return reply.headers({ ...HEADERS, 'cache-control': caching }).sendFile(file);
+    });
+  };
