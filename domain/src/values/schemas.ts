@@ -3,7 +3,7 @@ import { number, string, type NumberSchema, type StringSchema } from 'yup';
 import { isCalendarDate } from '../calendar/dates';
 import { FIRST_YEAR, LAST_YEAR } from '../calendar/offset-changes';
 import type { Words } from '../language';
-import { installOwnMessages } from './messages';
+import { installOwnMessages, REQUIRED } from './messages';
 
 // yup reads its messages as each schema is built, and every schema imports this module first.
 installOwnMessages();
@@ -54,5 +54,9 @@ export const text = (maxLength: number = MAX_TEXT_LENGTH): StringSchema =>
     { en: 'Contains a character that cannot be stored.', sv: 'Innehåller ett tecken som inte kan sparas.' },
     (value) => !UNSTORABLE.test(value),
   ).max(maxLength);
+
+/** Text that, when present, is more than spaces. */
+export const filledText = (maxLength?: number): StringSchema =>
+  text(maxLength).test({ name: 'filled', message: REQUIRED, test: (value) => value?.trim() !== '' });
 
 export const wholeNumber = (min: number, max: number): NumberSchema => number().integer().min(min).max(max);

@@ -1,0 +1,3 @@
+export * from './claim';
+export * from './expense';
+export * from './trip';
