@@ -63,6 +63,7 @@ export { default as sun } from 'react-native-remix-icon/src/icons/SunLine';
 export { default as tag } from 'react-native-remix-icon/src/icons/PriceTag3Line';
 export { default as team } from 'react-native-remix-icon/src/icons/TeamLine';
 export { default as theme } from 'react-native-remix-icon/src/icons/ContrastLine';
+export { default as thermometer } from 'react-native-remix-icon/src/icons/ThermometerLine';
 export { default as trip } from 'react-native-remix-icon/src/icons/TrainLine';
 export { default as undo } from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
 export { default as unlock } from 'react-native-remix-icon/src/icons/LockUnlockLine';

@@ -13,6 +13,10 @@ export type TabParams = {
 export type PageParams = {
   Settings: undefined;
   Unsent: undefined;
+  ScanReceipt: undefined;
+  /** Without an id, a new one. */
+  Expense: { expenseId?: string } | undefined;
+  Trip: { tripId?: string } | undefined;
   /** `forgotten` opens it with a suggested end for a shift that ran too long. */
   Entry: { date: string; entryId?: string; forgotten?: 'yes' };
   AbsenceDetail: { absenceId: string };

@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { AbsenceDetailScreen } from '@/screens/absence/absence-detail-screen';
+import { AbsenceFormScreen } from '@/screens/absence/absence-form-screen';
+import { AbsenceScreen } from '@/screens/absence/absence-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { UnsentScreen } from '@/screens/unsent/unsent-screen';
@@ -15,9 +18,12 @@ interface Destination<Name extends keyof (PageParams & TabParams)> {
 
 export const TABS: { [Name in keyof TabParams]?: Destination<Name> } = {
   Home: { path: '', load: () => HomeScreen },
+  Absence: { path: 'absence', load: () => AbsenceScreen },
 };
 
 export const PAGES: { [Name in keyof PageParams]?: Destination<Name> } = {
   Settings: { path: 'settings', load: () => SettingsScreen },
   Unsent: { path: 'unsent', load: () => UnsentScreen },
+  AbsenceDetail: { path: 'absence/request/:absenceId', load: () => AbsenceDetailScreen },
+  AbsenceForm: { path: 'absence/form', load: () => AbsenceFormScreen },
 };

@@ -58,6 +58,11 @@ export function reportAbsenceNow(account: Account, reasonCode: string): Promise<
   });
 }
 
+/** Throws what the server is likely to answer to a report from this instant. */
+export function checkReportNow(account: Account, reasonCode: string): void {
+  createAbsence({ id: '', reasonCode }, absenceContextOf(account));
+}
+
 /** Saves a draft or submits a request, if the server's own rule allows it. Returns its id. */
 export async function requestAbsence(
   account: Account,

@@ -7,6 +7,7 @@ import { useToday } from '@/features/time/hooks';
 import { useLanguage, useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
+import { HomeAbsence } from '../absence/home-absence';
 import { ClockCard } from './clock-card';
 import { LocationDenied, LocationQuestion } from './location-notices';
 import { LongShiftPrompts, RefusedClockIn, WrongClockNotice } from './shift-prompts';
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       <ClockCard />
       <RefusedClockIn />
       <LongShiftPrompts />
+      <HomeAbsence />
       <WrongClockNotice />
       <LocationDenied />
       <LocationQuestion />

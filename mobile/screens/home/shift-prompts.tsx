@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  awaitsRealEnd,
   elapsedMinutesOf,
   formatDuration,
   formatMoment,
@@ -38,7 +39,7 @@ function LongShift({ entry }: { entry: ClockEntry }): ReactNode {
     label: t(outAt ? 'home.correctShift' : 'home.setEnd'),
     onPress: () => navigation.navigate('Entry', { date, entryId: id, forgotten: 'yes' }),
   };
-  if (!needsLengthCheck(entry, now)) {
+  if (outAt === null && !needsLengthCheck(entry, now)) {
     return (
       <Notice
         tone="warning"
@@ -60,7 +61,10 @@ function LongShift({ entry }: { entry: ClockEntry }): ReactNode {
       title={t(outAt ? 'home.tooLong' : 'home.forgot')}
       message={
         outAt
-          ? t('home.tooLongDetail', { span: formatSpan(inAt, outAt, calendar, language), duration })
+          ? t(needsLengthCheck(entry, now) ? 'home.tooLongDetail' : 'absence.report.endedLongShift', {
+              span: formatSpan(inAt, outAt, calendar, language),
+              duration,
+            })
           : t('home.tooLongOpen', { moment: formatMoment(inAt, calendar, language) })
       }
       actions={[correct, confirm]}
@@ -70,11 +74,15 @@ function LongShift({ entry }: { entry: ClockEntry }): ReactNode {
 
 export function LongShiftPrompts(): ReactNode {
   const now = useNow();
-  const { entries, periods } = useTimeBook();
+  const { entries, absences, periods } = useTimeBook();
   const isLocked = ({ date }: ClockEntry): boolean =>
     periods.some((period) => isWithin(date, period) && isLockedStatus(period.status));
+  const isInDoubt = (entry: ClockEntry): boolean =>
+    entry.outAt === null
+      ? isLongShift(entry, now)
+      : needsLengthCheck(entry, now) || awaitsRealEnd(entry, absences, now);
   return entries
-    .filter((entry) => (entry.outAt === null ? isLongShift(entry, now) : needsLengthCheck(entry, now)))
+    .filter(isInDoubt)
     .filter((entry) => entry.syncState !== 'failed' && !isLocked(entry))
     .map((entry) => <LongShift key={entry.id} entry={entry} />);
 }

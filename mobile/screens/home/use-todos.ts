@@ -1,5 +1,6 @@
+import { useDecisionTodos } from '../absence/use-decision-todos';
 import type { Todo } from './todo';
 import { useReportTodos } from './use-report-todos';
 
 /** Every area's to-dos, in the order shown. */
-export const useTodos = (): Todo[] => [...useReportTodos()];
+export const useTodos = (): Todo[] => [...useDecisionTodos(), ...useReportTodos()];

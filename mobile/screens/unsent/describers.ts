@@ -1,5 +1,6 @@
+import { describeAbsence } from '../absence/describe-absence';
 import { describeEntry } from './describe-entry';
 import type { Describer } from './describer';
 
 /** One for each area that queues actions. */
-export const DESCRIBERS: Describer[] = [describeEntry];
+export const DESCRIBERS: Describer[] = [describeEntry, describeAbsence];

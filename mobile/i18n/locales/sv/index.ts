@@ -1,5 +1,9 @@
+export { absence } from './absence';
 export { common } from './common';
 export { home } from './home';
 export { settings } from './settings';
 export { signIn } from './sign-in';
 export { unsent } from './unsent';
+export { payslips } from './payslips';
+export { profile } from './profile';
+export { shortcuts } from './shortcuts';

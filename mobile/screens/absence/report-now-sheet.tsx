@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+
+import { Sheet } from '@/components';
+import { changeAbsence } from '@/features/absence/absence-actions';
+import { useOpenAbsence, useStandingAbsence } from '@/features/absence/standing';
+import { useAccount } from '@/features/session/context';
+import { useT } from '@/i18n';
+
+import { LastDaySheet } from './last-day-sheet';
+import { ReasonButtons } from './reason-buttons';
+import { ReasonStep } from './reason-step';
+import { ReportReceipt } from './report-receipt';
+import { useOneAtATime } from './use-one-at-a-time';
+
+type Step = 'reason' | 'receipt' | 'changeReason' | 'lastDay';
+
+/** Reports an absence from now. Only one can be open, so an earlier one is shown or ended first. */
+export function ReportNowSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useT();
+  const account = useAccount();
+  const run = useOneAtATime();
+  const [earlier] = useState(useOpenAbsence());
+  const [step, setStep] = useState<Step>(!earlier ? 'reason' : earlier.clockedInAt ? 'lastDay' : 'receipt');
+  const [reportedId, setReportedId] = useState<string>();
+  const absence = useStandingAbsence(reportedId ?? earlier?.id);
+
+  if (step === 'reason' || !absence) {
+    const onReported = (id: string): void => {
+      setReportedId(id);
+      setStep('receipt');
+    };
+    return (
+      <Sheet title={t('absence.reportNow')} onClose={onClose}>
+        <ReasonStep onReported={onReported} onClose={onClose} />
+      </Sheet>
+    );
+  }
+
+  if (step === 'lastDay')
+    return <LastDaySheet absence={absence} onClose={onClose} onNext={() => setStep('reason')} />;
+
+  if (step === 'changeReason') {
+    const change = async (reasonCode: string): Promise<void> => {
+      if (reasonCode !== absence.reasonCode) await changeAbsence(account, absence.id, { reasonCode });
+      setStep('receipt');
+    };
+    return (
+      <Sheet title={t('absence.report.changeReason')} onClose={() => setStep('receipt')}>
+        <ReasonButtons current={absence.reasonCode} onChoose={(code) => run(() => change(code))} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={t(reportedId ? 'absence.report.title' : 'absence.report.already')} onClose={onClose}>
+      <ReportReceipt
+        absence={absence}
+        onChangeReason={() => setStep('changeReason')}
+        onClose={onClose}
+        replacing={
+          reportedId ? undefined : { askLastDay: () => setStep('lastDay'), onEnded: () => setStep('reason') }
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { endWithoutAsking, formatAbsenceTimes, type AbsenceRequest, type Instant } from '@timecard/domain';
+
+import { showToast } from '@/components';
+import { comeBack } from '@/features/absence/absence-actions';
+import { useAccount } from '@/features/session/context';
+import { useCalendar } from '@/features/settings/hooks';
+import { useLanguage, useT } from '@/i18n';
+import { hapticSuccess } from '@/services/haptics';
+
+import { useOneAtATime } from './use-one-at-a-time';
+
+interface Ending {
+  endAt: (toAt: Instant) => Promise<void>;
+  /** "I'm back": ends it now on the day it began, and otherwise calls `askLastDay`. */
+  endOrAsk: (askLastDay: () => void) => void;
+}
+
+/** Unless `onEnded` leads on to something else, the employee is welcomed back. */
+export function useEndAbsence(absence: AbsenceRequest, onEnded?: () => void): Ending {
+  const t = useT();
+  const language = useLanguage();
+  const calendar = useCalendar();
+  const account = useAccount();
+  const run = useOneAtATime();
+
+  const endAt = async (toAt: Instant): Promise<void> => {
+    await comeBack(account, absence.id, toAt);
+    hapticSuccess();
+    if (onEnded) return onEnded();
+    showToast(
+      t('absence.away.ended', { times: formatAbsenceTimes({ ...absence, toAt }, calendar, language) }),
+    );
+  };
+  return {
+    endAt,
+    endOrAsk(askLastDay) {
+      const toAt = endWithoutAsking(absence, calendar, account.now());
+      if (toAt) run(() => endAt(toAt));
+      else askLastDay();
+    },
+  };
+}
