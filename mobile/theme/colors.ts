@@ -1,3 +1,6 @@
+// The header colours are JSON because app.config.ts, which can't import TypeScript, needs them too.
+import brand from './brand.json';
+
 /** What a colour means. Each has an ink, a tint to set it on, and an edge for that tint. */
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 
@@ -32,14 +35,14 @@ export const LIGHT_COLORS: Colors = {
   secondary: '#424242',
   muted: '#616161',
   onInk: '#FFFFFF',
-  header: '#014F8F',
+  header: brand.light,
   onHeader: '#FFFFFF',
   onHeaderMuted: '#CFE5F7',
   headerButton: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.45)',
   tones: {
     primary: { ink: '#01589F', tint: '#E3F2FD', edge: '#B5D7F2' },
-    success: { ink: '#2E7D32', tint: '#E8F5E9', edge: '#B7DDB9' },
+    success: { ink: '#2A752E', tint: '#E8F5E9', edge: '#B7DDB9' },
     warning: { ink: '#A84B00', tint: '#FFF3E0', edge: '#F5D3A0' },
     danger: { ink: '#C62828', tint: '#FFEBEE', edge: '#F5C0C6' },
     neutral: { ink: '#555555', tint: '#F0F0F0', edge: '#DADADA' },
@@ -54,7 +57,7 @@ export const DARK_COLORS: Colors = {
   secondary: '#D4D4D4',
   muted: '#ABABAB',
   onInk: '#0A1412',
-  header: '#0C3631',
+  header: brand.dark,
   onHeader: '#F2F2F2',
   onHeaderMuted: '#A9D3CC',
   headerButton: '#08231F',
