@@ -17,3 +17,8 @@ export const LINKING: LinkingOptions<StackParams> = {
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) },
   },
 };
+
+/** For the end of a session, so that whoever signs in next starts on Home. */
+export function forgetAddress(): void {
+  if (LINKING.enabled) window.history.replaceState(null, '', '/app/');
+}

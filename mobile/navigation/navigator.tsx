@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
 
-import { LINKING } from './linking';
+import { forgetAddress, LINKING } from './linking';
 import type { PageParams, StackParams, TabParams } from './routes';
 import { PAGES, TABS } from './screens';
 import { TAB_ICONS, TabBar } from './tab-bar';
@@ -30,6 +30,7 @@ function Tabs(): ReactNode {
 export function Navigator(): ReactNode {
   const t = useT();
   const { scheme, colors } = useTheme();
+  useEffect(() => forgetAddress, []);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
