@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { jumpTo, openApp, startApi } from '../support/app';
+import { press } from '../support/fields';
+
+const MESSAGE = 'This period is locked.';
+
+/** A refused In, whose Out waits with it. */
+async function openWithRefusedShift() {
+  const api = startApi();
+  await openApp();
+  api.refuse(MESSAGE);
+  await press('Clock in');
+  expect(screen.getByText('Your clock-in was refused')).toBeVisible();
+  api.succeed();
+  await jumpTo('2026-09-14T12:00:00+02:00');
+  await press('Clock out');
+  await press(/2 unsent items/);
+  return api;
+}
+
+test("a refused item shows its time and the server's message, and goes only when sent again", async () => {
+  const api = await openWithRefusedShift();
+  expect(screen.getByText('14 Sep 08:00')).toBeVisible();
+  expect(screen.getByText(MESSAGE)).toBeVisible();
+  expect(screen.getByText('On hold')).toBeVisible();
+  expect(api.writes).toHaveLength(1);
+
+  await press('Send again');
+  expect(screen.getByText('Everything is sent')).toBeVisible();
+  expect(api.me.entries).toMatchObject([{ outAt: expect.stringContaining('2026-09-14T10:00') }]);
+});
+
+test('discarding names all that goes, and waits for a yes', async () => {
+  const api = await openWithRefusedShift();
+  await press('Discard');
+  expect(screen.getByText(/Clock in, 14 Sep 08:00\s+Clock out, 14 Sep 12:00/)).toBeVisible();
+  await press('Cancel');
+  expect(screen.getByText(MESSAGE)).toBeVisible();
+
+  await press('Discard');
+  await press('Discard');
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+  expect(api.me.entries).toEqual([]);
+});
