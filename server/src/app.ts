@@ -1,12 +1,19 @@
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
+import { hrAbsenceRoutes } from './absences/hr-routes';
 import { absenceRoutes } from './absences/routes';
 import { invitationRoutes } from './auth/invitation-routes';
 import { decoratePublicUrl, signInRoutes } from './auth/routes';
 import { isDevelopmentApp, type SiteOptions } from './auth/site';
+import { hrChangeRoutes } from './changes/routes';
 import { clockRoutes, hrClockRoutes } from './clock/routes';
+import { hrSettingsRoutes, hrHolidayRoutes, hrScheduleRoutes } from './companies/hr-routes';
 import { settingsRoutes } from './companies/routes';
 import { hrEmployeeRoutes } from './employees/routes';
+import { hrExportRoutes } from './exports/routes';
+import { hrExpenseRoutes } from './expenses/hr-routes';
+import { receiptRoutes } from './expenses/receipt-routes';
+import { expenseRoutes } from './expenses/routes';
 import { fileRoutes, hrFileRoutes } from './files/routes';
 import { answerError, unknownRoute } from './http/errors';
 import { employeeGuard, hrGuard, type Guard } from './http/guards';
@@ -16,6 +23,7 @@ import { loggerOf, logResponse, type LogOptions } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import type { Api, Routes } from './http/routes';
 import { webAppRoutes } from './operation/web-app';
+import { hrPeriodRoutes } from './periods/hr-routes';
 import { periodRoutes } from './periods/routes';
 import { profileRoutes } from './profile/routes';
 import type { Services } from './services';
@@ -28,6 +36,8 @@ const EMPLOYEE_ROUTES: Routes[] = [
   absenceRoutes,
   profileRoutes,
   fileRoutes,
+  expenseRoutes,
+  receiptRoutes,
 ];
 
 // prettier-ignore
@@ -35,6 +45,14 @@ const HR_ROUTES: Routes[] = [
   hrClockRoutes,
   hrEmployeeRoutes,
   hrFileRoutes,
+  hrSettingsRoutes,
+  hrHolidayRoutes,
+  hrScheduleRoutes,
+  hrPeriodRoutes,
+  hrAbsenceRoutes,
+  hrExportRoutes,
+  hrChangeRoutes,
+  hrExpenseRoutes,
 ];
 
 /** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */

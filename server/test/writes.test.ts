@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { rowSet } from '../src/db/bulk';
 import { startCompany } from './support/harness';
+import { onPostgres } from './support/storage';
 
 const announcing = (action) => async (write) => {
   write.announce({ type: 'test', action, recordId: '1', record: { done: true } });
@@ -53,4 +54,17 @@ test('a refusal rolls back what a sole write did, and its key is not remembered'
   expect(await services.writer.alone(author, announcing('once'))).toBe('once');
   expect(await services.writer.alone(author, announcing('twice'))).toBe('once');
   expect(await db.selectFrom('changes').select('record').execute()).toEqual([{ record: { done: true } }]);
+});
+
+test.runIf(onPostgres)('an employee whom another transaction holds does not hold up the group', async () => {
+  const { services, db, company, employee, addEmployee } = await startCompany();
+  const colleague = await addEmployee(company);
+  const holder = await db.startTransaction().execute();
+  await holder.updateTable('employees').set({ title: 'Held' }).where('id', '=', employee.id).execute();
+
+  const held = services.writer.grouped(authorOf(employee), announcing('held'));
+  await services.writer.grouped(authorOf(colleague), announcing('free'));
+
+  const meanwhile = await storedActions(db).finally(() => holder.commit().execute());
+  expect([meanwhile, await held]).toEqual([['free'], 'held']);
 });

@@ -19,7 +19,7 @@ import type { MarkedAbsence } from './tables';
 /** Sorts after every instant. */
 export const NO_END = '9999';
 
-type AbsenceRow = Tables['absences'] & { firstClockIn: Instant | null };
+export type AbsenceRow = Tables['absences'] & { firstClockIn: Instant | null };
 
 const firstClockIn = sql<Instant | null>`case when absences."toAt" is null then (
   select min(entry."inAt") from "clockEntries" entry

@@ -16,9 +16,7 @@ export const addCompanyCommand = (parent: Command, help: Help): Command =>
   addCommand(parent, help).option('--company <name>', 'the name or id, where there are several companies');
 
 const GROUPS = {
-  absences: ['See and decide absence requests', 'absences pending'],
   employees: ['Import, invite and manage employees', 'employees import staff.csv'],
-  export: ['Write CSV for payroll to standard output', 'export time --from 2026-09-01 --to 2026-09-30'],
 } as const;
 
 /** A group of commands that several files add to. */

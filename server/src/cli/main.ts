@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Command, CommanderError } from 'commander';
+import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { COMMANDS } from './commands';
@@ -32,10 +32,8 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 });
 
 program.parseAsync().catch((error: Error) => {
-  if (error instanceof CommanderError) {
-    process.exitCode = error.exitCode === 0 ? 0 : MISUSED;
-    return;
-  }
-  console.error(`error: ${error.message}`);
-  process.exitCode = FAILED;
+  const isMisuse = error instanceof CommanderError;
+  // Commander has already printed what it found itself.
+  if (!isMisuse || error instanceof InvalidArgumentError) console.error(`error: ${error.message}`);
+  process.exitCode = isMisuse ? error.exitCode && MISUSED : FAILED;
 });

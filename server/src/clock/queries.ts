@@ -1,6 +1,7 @@
 import {
   addDays,
   addMinutes,
+  notFound,
   startOfMinute,
   type ClockEntry,
   type DateRange,
@@ -93,10 +94,11 @@ export const entryHistory = lookup(['entryId'], (db, { entryId }) =>
     .orderBy('id'),
 );
 
-/** Oldest first, and also after the entry was deleted. Empty unless the entry is this employee's. */
+/** Oldest first, and also after the entry was deleted. */
 export async function historyOf(read: Read, ownerId: string, entryId: string): Promise<EntryChange[]> {
   const rows = await read(entryHistory, { entryId });
-  return rows.flatMap(({ employeeId, ...change }) => (employeeId === ownerId ? [change] : []));
+  if (rows[0]?.employeeId !== ownerId) throw notFound();
+  return rows.map(({ employeeId, ...change }) => change);
 }
 
 export const firstClockInSince = lookup(['employeeId', 'since'], (db, { employeeId, since }) =>

@@ -1,27 +1,13 @@
-import {
-  clockActionSchema,
-  entryEditSchema,
-  instant,
-  notFound,
-  withoutCoordinates,
-  type EntryChange,
-  type Page,
-} from '@timecard/domain';
+import { clockActionSchema, entryEditSchema, instant, withoutCoordinates } from '@timecard/domain';
 import { object } from 'yup';
 
 import { employeeParams, findEmployee } from '../companies/staff';
-import type { Read } from '../db/lookups';
 import { authorOf, hrAuthorOf } from '../http/author';
 import { idParams } from '../http/input';
+import { wholeList } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { closeEntryFor, correctEntry, deleteEntry, recordClockAction } from './actions';
 import { historyOf } from './queries';
-
-async function historyPage(read: Read, employeeId: string, entryId: string): Promise<Page<EntryChange>> {
-  const items = await historyOf(read, employeeId, entryId);
-  if (items.length === 0) throw notFound();
-  return { items, nextCursor: null };
-}
 
 export const clockRoutes: Routes = (api, { writer, read }) => {
   api.post(
@@ -54,7 +40,7 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
   api.get(
     '/clock/:id/history',
     { schema: { summary: "An entry's changes, oldest first", params: idParams } },
-    ({ account, params }) => historyPage(read, account.employee.id, params.id),
+    ({ account, params }) => historyOf(read, account.employee.id, params.id).then(wholeList),
   );
 };
 
@@ -83,6 +69,6 @@ export const hrClockRoutes: Routes = (api, { db, writer, read }) => {
       },
     },
     async ({ company, params }) =>
-      historyPage(read, (await findEmployee(db, company, params.employee)).id, params.id),
+      historyOf(read, (await findEmployee(db, company, params.employee)).id, params.id).then(wholeList),
   );
 };

@@ -91,3 +91,5 @@ export async function findEmployee(db: Database, company: Company, typed: string
     404,
   );
 }
+
+export const fullNameOf = ({ firstName, lastName }: EmployeeName): string => `${firstName} ${lastName}`;

@@ -47,6 +47,9 @@ export function pageOf<Row>(rows: Row[], limit: number, sortValuesOf: (row: Row)
   return { items, nextCursor: rows.length > limit ? cursorAt(sortValuesOf(items.at(-1)!)) : null };
 }
 
+/** A list short enough to need no paging. */
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
 /** Every item of a paged list. */
 export async function allPages<Item>(list: (query: PageQuery) => Promise<Page<Item>>): Promise<Item[]> {
   const items: Item[] = [];

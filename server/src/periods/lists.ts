@@ -15,7 +15,7 @@ import {
 
 import { daysKey, firstEntry, shiftsOnDays } from '../clock/queries';
 import type { Account } from '../companies/staff';
-import { badCursor, cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { badCursor, cursorOf, limitOf, pageOf, wholeList, type PageQuery } from '../http/paging';
 import { storedPeriods, untouchedPeriod } from './queries';
 import { currentRangeOf, ownerOf, type View } from './reports';
 import type { PeriodRow } from './tables';
@@ -99,5 +99,5 @@ export async function duePeriods(view: View): Promise<Page<TimePeriod>> {
     ),
   );
   const due = summaries.filter((period) => isReportDue(period, { ...dates, hasEntries: period.hasEntries }));
-  return { items: due.map(listed), nextCursor: null };
+  return wholeList(due.map(listed));
 }

@@ -1,0 +1,17 @@
+import { pageQuery } from '../http/paging';
+import type { Routes } from '../http/routes';
+import { changesAfter } from './feed';
+
+export const hrChangeRoutes: Routes = (api, { db }) => {
+  api.get(
+    '/changes',
+    {
+      schema: {
+        summary: 'Everything submitted or decided, in order',
+        description: 'Keep nextCursor and send it next time. While hasMore is true, ask again at once.',
+        querystring: pageQuery,
+      },
+    },
+    ({ company, query }) => changesAfter(db, company.id, query),
+  );
+};
