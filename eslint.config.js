@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/test/**', 'e2e/**'];
+const TESTS = ['**/test/**', 'e2e/**', 'simulation/**'];
 
 // The app's floors, top first. Each imports only from those below it.
 const FLOORS = ['navigation', 'screens', 'features', 'components', 'hooks', 'services', 'i18n', 'theme'];

@@ -5,6 +5,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['domain/test/**/*.test.ts'], testTimeout: 60_000 } },
       'server/vitest.config.ts',
+      'simulation/vitest.config.ts',
     ],
   },
 });

@@ -1,7 +1,6 @@
 import {
   createAbsence,
   editAbsence,
-  editedAbsence,
   endAbsence,
   notFound,
   withdrawAbsence,
@@ -13,6 +12,7 @@ import {
 } from '@timecard/domain';
 
 import type { Action } from '../queue/item';
+import { mergedEdit } from '../queue/merged-edit';
 import type { Account } from '../session/account';
 import { cachedSettings, calendarOf } from '../settings/query';
 import { entryClose } from '../time/queued';
@@ -79,16 +79,13 @@ export async function requestAbsence(
 function planEdit(account: Account, id: string, edit: AbsenceEdit): Action {
   const context = absenceContextOf(account);
   const stuck = account.queue.stuckOn(id);
-  const wanted = editedAbsence(named(account.timeBook.get().absences, id), edit);
-  const { reasonCode, fromAt, toAt, partDayPercent, comment } = wanted;
-  const status = edit.status ?? (wanted.status === 'draft' ? 'draft' : 'pending');
-  const whole = { reasonCode, fromAt, toAt, partDayPercent, comment, status, reportedAt: context.now };
-
-  if (stuck.some(absenceCreate.matches)) {
-    createAbsence({ ...whole, id }, context);
-    return absenceCreate.of(id, whole);
+  const input = mergedEdit(stuck, { ...edit, reportedAt: context.now });
+  const refused = stuck.find(absenceCreate.matches);
+  if (refused) {
+    const request = { ...refused.input, ...input };
+    createAbsence({ ...request, id }, context);
+    return absenceCreate.of(id, request);
   }
-  const input = stuck.length > 0 ? whole : { ...edit, reportedAt: context.now };
   editAbsence(named(context.absences, id), input, context);
   return absenceEdit.of(id, input);
 }

@@ -13,6 +13,7 @@ import {
 } from '@timecard/domain';
 
 import type { Action } from '../queue/item';
+import { mergedEdit } from '../queue/merged-edit';
 import type { Account } from '../session/account';
 import { cachedSettings, calendarOf } from '../settings/query';
 import { entryClose, entryDelete, entryEdit, entryStart, strippedOfCoordinates } from './queued';
@@ -79,7 +80,8 @@ function shownEntry({ timeBook }: Account, id: string): ClockEntry {
 export function planNewEntry(account: Account, values: EntryValues): Action {
   const id = account.newId();
   startEntry({ ...values, id }, clockContextOf(account));
-  return entryStart.of(id, values);
+  // With no end it would otherwise pass for a tap on the clock.
+  return entryStart.of(id, { ...values, source: 'edited' });
 }
 
 /** The same for an edit. Where the entry has stuck actions, the one action stands for them too. */
@@ -95,7 +97,7 @@ export function planEntryEdit(account: Account, id: string, edit: EntryEdit): Ac
     startEntry({ ...input, id }, context);
     return entryStart.of(id, input);
   }
-  const input = stuck.length > 0 ? { ...edit, inAt, outAt, comment } : edit;
+  const input = mergedEdit(stuck, edit);
   editEntry(id, input, context);
   return entryEdit.of(id, input);
 }

@@ -220,6 +220,20 @@ describe('a refusal', () => {
     expect(new Set(api.writes.map(({ headers }) => headers['Idempotency-Key'])).size).toBe(2);
   });
 
+  test('of an edit is corrected without undoing an Out from another phone', async () => {
+    await tapIn('08:00');
+    const { id } = book().openEntry;
+    api.refuse('Not now.');
+    await changeEntry(account, id, { comment: 'On site' });
+    await settle();
+    api.failNetwork();
+    goTo('12:00');
+    api.seed('POST /clock', { outAt: at('12:00') });
+    await changeEntry(account, id, { inAt: at('07:45') });
+    await reconnect();
+    expect(api.me.entries).toMatchObject([{ inAt: utc('07:45'), outAt: utc('12:00'), comment: 'On site' }]);
+  });
+
   test('can be discarded, along with what waits for it', async () => {
     await refusedShift();
     await account.queue.discard(items()[0]);

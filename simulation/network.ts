@@ -1,0 +1,60 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const html = (status, text) => ({ status, data: `<html>${text}</html>`, headers: {} });
+const lost = () => Promise.reject(new Error('Network Error'));
+
+/** Everything between the phones and the real server. */
+export class Network {
+  underWay = 0;
+  /** Copies of accepted requests, which arrive again long after. */
+  stragglers = [];
+
+  constructor({ app, dice, tally, dropsKeys }) {
+    Object.assign(this, { app, dice, tally, dropsKeys });
+  }
+
+  async deliver({ method, url, params, data, headers }) {
+    const sent = { ...headers.toJSON() };
+    if (this.dropsKeys) delete sent['Idempotency-Key'];
+    const query = Object.fromEntries(Object.entries(params ?? {}).filter(([, value]) => value !== undefined));
+    this.underWay++;
+    const reply = await this.app.inject({ method, url, query, payload: data, headers: sent });
+    this.underWay--;
+    if (reply.statusCode >= 500) this.tally.serverFaults++;
+    return { status: reply.statusCode, data: reply.body, headers: reply.headers };
+  }
+
+  faults = {
+    lostRequest: lost,
+    lostReply: (request) => this.deliver(request).then(lost),
+    duplicate: async (request) => (await Promise.all([this.deliver(request), this.deliver(request)]))[1],
+    lateDuplicate: async (request) => {
+      const reply = await this.deliver(request);
+      if (reply.status < 300 && request.headers.has('Idempotency-Key')) this.stragglers.push(request);
+      return reply;
+    },
+    unavailable: async () => html(503, 'Service unavailable'),
+    gatewayTimeout: (request) => this.deliver(request).then(() => html(504, 'Gateway timeout')),
+    captivePortal: async () => html(this.dice.oneOf([200, 302, 403, 511]), 'Accept the terms to go online'),
+  };
+
+  /** `signal` is `good`, `poor`, `none` or `portal`. */
+  carry(request, signal) {
+    const byChance = signal === 'poor' && this.dice.chance(35) && this.dice.oneOf(Object.keys(this.faults));
+    const fault = { none: 'lostRequest', portal: 'captivePortal' }[signal] ?? byChance;
+    if (!fault) return this.deliver(request);
+    // A browser sends an authorization code once; a second use rightly ends its session.
+    if (String(request.data).includes('code_verifier')) return lost();
+    if (request.method !== 'get') this.tally[fault]++;
+    return this.faults[fault](request);
+  }
+
+  async releaseStragglers() {
+    for (const request of this.stragglers.splice(0)) await this.deliver(request);
+  }
+
+  async quiet() {
+    for (let calmTurns = 0; calmTurns < 3; calmTurns = this.underWay > 0 ? 0 : calmTurns + 1)
+      await nextTurn();
+  }
+}
