@@ -4,6 +4,7 @@ import type { Command } from 'commander';
 
 import { addCommand } from '../cli/define';
 import { withServices } from '../cli/session';
+import type { Database } from '../db/database';
 import type { ServeFlags } from './config';
 
 const SETTINGS = `
@@ -20,16 +21,19 @@ async function serve(flags: ServeFlags): Promise<void> {
   if (config.workers > 1 && cluster.isPrimary)
     return (await import('./workers')).superviseWorkers(config.workers);
 
-  const { openDatabase } = await import('../db/storage');
-  const { createServices } = await import('../services');
-  const { runServer } = await import('./server');
-  // The line to the supervisor must not keep a worker alive that failed to start.
-  process.channel?.unref();
-  const db = await openDatabase(config.storage);
-  await runServer(createServices(db), config).catch(async (error: unknown) => {
-    await db.destroy();
+  let db: Database | undefined;
+  try {
+    const { openDatabase } = await import('../db/storage');
+    const { createServices } = await import('../services');
+    const { runServer } = await import('./server');
+    db = await openDatabase(config.storage);
+    await runServer(createServices(db), config);
+  } catch (error) {
+    await db?.destroy();
+    // The line to its supervisor would keep a failed worker alive.
+    cluster.worker?.disconnect();
     throw error;
-  });
+  }
 }
 
 export function operationCommands(program: Command): void {

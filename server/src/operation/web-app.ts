@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
-import { extname, join } from 'node:path';
+import { extname } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { answerError, unknownRoute } from '../http/errors';
 import type { Routes } from '../http/routes';
 
 // react-native-web writes its styles inline. Receipts and payslips are shown from blob: and data: addresses.
@@ -27,6 +26,14 @@ const HEADERS = {
 
 const NAMED_BY_CONTENT = /[-.][0-9a-f]{32}(@\dx)?\.\w+$/;
 
+async function addHeaders({ url }: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const isLasting = reply.statusCode < 400 && NAMED_BY_CONTENT.test(url.split('?')[0]!);
+  void reply.headers({
+    ...HEADERS,
+    'cache-control': isLasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+  });
+}
+
 /** Serves the app's web build under /app/. It is one page, which answers for every address that is no file. */
 export const webAppRoutes =
   (folder: string): Routes =>
@@ -39,11 +46,9 @@ export const webAppRoutes =
     });
     for (const url of ['/', '/app']) api.get(url, (_request, reply) => reply.redirect('/app/'));
 
-    api.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
-      const path = request.params['*'];
-      const file = extname(path) ? path : 'index.html';
-      if (!existsSync(join(folder, file))) return answerError(unknownRoute(), request, reply);
-      const caching = NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
-      return reply.headers({ ...HEADERS, 'cache-control': caching }).sendFile(file);
-    });
+    api.get<{ Params: { '*': string } }>(
+      '/app/*',
+      { onSend: addHeaders },
+      ({ params: { '*': path } }, reply) => reply.sendFile(extname(path) ? path : 'index.html'),
+    );
   };
