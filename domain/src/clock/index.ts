@@ -4,3 +4,4 @@ export * from './phone-clock';
 export * from './refusals';
 export * from './rules';
 export * from './schemas';
+export * from './suggestions';
