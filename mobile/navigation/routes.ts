@@ -17,10 +17,12 @@ export type PageParams = {
   /** Without an id, a new one. */
   Expense: { expenseId?: string } | undefined;
   Trip: { tripId?: string } | undefined;
+  Day: { date: string };
+  Completion: { periodId: string };
   /** `forgotten` opens it with a suggested end for a shift that ran too long. */
   Entry: { date: string; entryId?: string; forgotten?: 'yes' };
   AbsenceDetail: { absenceId: string };
-  AbsenceForm: { absenceId?: string } | undefined;
+  AbsenceForm: { absenceId?: string; date?: string } | undefined;
 };
 
 export type StackParams = PageParams & {

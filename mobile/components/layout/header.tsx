@@ -14,7 +14,7 @@ export interface HeaderProps {
   title: string;
   subtitle?: string;
   /** Round buttons at the right. */
-  actions?: readonly (Action & { icon: IconName })[];
+  actions?: readonly (Action & { icon: IconName; disabled?: boolean })[];
   /** More of the band, under the title. */
   headerContent?: ReactNode;
 }

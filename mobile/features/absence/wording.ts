@@ -6,6 +6,7 @@ import {
   type Language,
   type Settings,
 } from '@timecard/domain';
+import { useCallback } from 'react';
 
 import type { IconName } from '@/components';
 import { useLanguage } from '@/i18n';
@@ -31,7 +32,7 @@ function reasonName(code: string, settings: Settings, language: Language): strin
 
 export function useReasonName(): (code: string) => string {
   const [settings, language] = [useSettings(), useLanguage()];
-  return (code) => reasonName(code, settings, language);
+  return useCallback((code) => reasonName(code, settings, language), [settings, language]);
 }
 
 /** `Holiday, 3–5 Jun` */

@@ -7,6 +7,7 @@ import { useTimeBook } from '@/features/time/hooks';
 import { useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
+import { useRouteDate } from '../time/use-route-date';
 import { AbsenceForm } from './absence-form';
 import { MissingAbsence } from './missing-absence';
 
@@ -36,6 +37,7 @@ function EditAbsence({ absence }: { absence: StandingAbsence }): ReactNode {
 export function AbsenceFormScreen({ route }: RouteProps<'AbsenceForm'>): ReactNode {
   const id = route.params?.absenceId;
   const absence = useStandingAbsence(id);
-  if (id === undefined) return <AbsenceForm />;
+  const date = useRouteDate(route.params?.date);
+  if (id === undefined) return <AbsenceForm date={date} />;
   return absence ? <EditAbsence key={id} absence={absence} /> : <MissingAbsence />;
 }

@@ -7,6 +7,7 @@ import {
   REQUIRED,
   type AbsenceReason,
   type AbsenceRequest,
+  type CalendarDate,
 } from '@timecard/domain';
 import { useState, type ReactNode } from 'react';
 
@@ -40,7 +41,14 @@ import type { Navigation } from '@/navigation/routes';
 
 import { SpanFields } from './span-fields';
 
-export function AbsenceForm({ absence }: { absence?: Shown<AbsenceRequest> }): ReactNode {
+/** A new request begins on `date`, or else today. */
+export function AbsenceForm({
+  absence,
+  date,
+}: {
+  absence?: Shown<AbsenceRequest>;
+  date?: CalendarDate;
+}): ReactNode {
   const t = useT();
   const language = useLanguage();
   const calendar = useCalendar();
@@ -48,7 +56,7 @@ export function AbsenceForm({ absence }: { absence?: Shown<AbsenceRequest> }): R
   const today = useToday();
   const account = useAccount();
   const navigation = useNavigation<Navigation>();
-  const [initialValues] = useState(absence ? valuesOf(absence, calendar, today) : blankValues(today));
+  const [initialValues] = useState(absence ? valuesOf(absence, calendar, today) : blankValues(date ?? today));
   const isUnsubmitted = !absence || absence.status === 'draft';
 
   const reasonOf = ({ reasonCode }: AbsenceValues): AbsenceReason | undefined =>

@@ -9,6 +9,7 @@ import {
   isLongShift,
   isWithin,
   needsLengthCheck,
+  type CalendarDate,
   type ClockEntry,
 } from '@timecard/domain';
 import type { ReactNode } from 'react';
@@ -72,7 +73,8 @@ function LongShift({ entry }: { entry: ClockEntry }): ReactNode {
   );
 }
 
-export function LongShiftPrompts(): ReactNode {
+/** For every such shift, or only those of the day `on`. */
+export function LongShiftPrompts({ on }: { on?: CalendarDate }): ReactNode {
   const now = useNow();
   const { entries, absences, periods } = useTimeBook();
   const isLocked = ({ date }: ClockEntry): boolean =>
@@ -82,7 +84,7 @@ export function LongShiftPrompts(): ReactNode {
       ? isLongShift(entry, now)
       : needsLengthCheck(entry, now) || awaitsRealEnd(entry, absences, now);
   return entries
-    .filter(isInDoubt)
+    .filter((entry) => (on === undefined || entry.date === on) && isInDoubt(entry))
     .filter((entry) => entry.syncState !== 'failed' && !isLocked(entry))
     .map((entry) => <LongShift key={entry.id} entry={entry} />);
 }

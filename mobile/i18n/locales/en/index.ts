@@ -3,6 +3,7 @@ export { common } from './common';
 export { home } from './home';
 export { settings } from './settings';
 export { signIn } from './sign-in';
+export { time } from './time';
 export { unsent } from './unsent';
 export { payslips } from './payslips';
 export { profile } from './profile';
