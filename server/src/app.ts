@@ -9,6 +9,7 @@ import { hrChangeRoutes } from './changes/routes';
 import { clockRoutes, hrClockRoutes } from './clock/routes';
 import { hrSettingsRoutes, hrHolidayRoutes, hrScheduleRoutes } from './companies/hr-routes';
 import { settingsRoutes } from './companies/routes';
+import { deletionRoutes, hrDeletionRoutes } from './deletion/routes';
 import { hrEmployeeRoutes } from './employees/routes';
 import { hrExportRoutes } from './exports/routes';
 import { hrExpenseRoutes } from './expenses/hr-routes';
@@ -23,9 +24,10 @@ import { loggerOf, logResponse, type LogOptions } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import type { Api, Routes } from './http/routes';
 import { webAppRoutes } from './operation/web-app';
+import { hrPayslipRoutes, payslipRoutes } from './payslips/routes';
 import { hrPeriodRoutes } from './periods/hr-routes';
 import { periodRoutes } from './periods/routes';
-import { profileRoutes } from './profile/routes';
+import { hrProfileRoutes, profileRoutes } from './profile/routes';
 import type { Services } from './services';
 
 // prettier-ignore
@@ -38,6 +40,8 @@ const EMPLOYEE_ROUTES: Routes[] = [
   fileRoutes,
   expenseRoutes,
   receiptRoutes,
+  payslipRoutes,
+  deletionRoutes,
 ];
 
 // prettier-ignore
@@ -53,6 +57,9 @@ const HR_ROUTES: Routes[] = [
   hrExportRoutes,
   hrChangeRoutes,
   hrExpenseRoutes,
+  hrProfileRoutes,
+  hrPayslipRoutes,
+  hrDeletionRoutes,
 ];
 
 /** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */

@@ -6,7 +6,7 @@ import type { Words } from '../language';
 import { currenciesFor, currencyCode } from '../money/currencies';
 import { centsOf, money, toMoney, type Money } from '../money/money';
 import { Refusal } from '../refusal';
-import { calendarDate, filledText, text, uuid } from '../values/schemas';
+import { calendarDate, text, uuid } from '../values/schemas';
 import { checkEditable, unsubmittedClaim, type Claim } from './claim';
 
 export const RECEIPT_MAX_BYTES = 2 ** 20;
@@ -31,7 +31,7 @@ export interface Expense extends Claim, ExpenseFields {
 
 const fields = object({
   date: calendarDate(),
-  merchant: filledText(200),
+  merchant: text(200),
   amount: money(),
   currency: currencyCode(),
   vatAmount: money(),
@@ -44,14 +44,8 @@ export const expenseEditSchema = fields.shape({ receiptImageId: uuid().nullable(
 
 export type ExpenseEdit = InferType<typeof expenseEditSchema>;
 
-/** By default it is in the company's currency, with no VAT. */
-export const newExpenseSchema = fields.shape({
-  id: uuid(),
-  date: calendarDate().required(),
-  merchant: filledText(200).required(),
-  amount: money().required(),
-  category: text(50).required(),
-});
+/** Fields left out are those of `blankExpense`. */
+export const newExpenseSchema = fields.shape({ id: uuid(), amount: money().required() });
 
 export type NewExpense = InferType<typeof newExpenseSchema>;
 
@@ -59,6 +53,20 @@ export interface ExpenseContext extends Pick<CompanySettings, 'currencyDefault' 
   employeeId: string;
   today: CalendarDate;
 }
+
+/** What a new expense starts from. */
+export const blankExpense = ({
+  today,
+  currencyDefault,
+  expenseCategories,
+}: ExpenseContext): Omit<ExpenseFields, 'amount'> => ({
+  date: today,
+  merchant: '',
+  currency: currencyDefault,
+  vatAmount: '0.00',
+  category: expenseCategories.includes('other') ? 'other' : expenseCategories[0]!,
+  description: '',
+});
 
 const refused = (code: string, field: keyof Expense, words: Words): Refusal =>
   new Refusal(code, words, { field });
@@ -130,7 +138,7 @@ export function createExpense(
   { id, ...input }: NewExpense & { id: string },
   context: ExpenseContext,
 ): Expense {
-  const filled = { currency: context.currencyDefault, vatAmount: '0', description: '', ...input };
+  const filled = { ...blankExpense(context), ...input };
   return allowed(draftedExpense(id, context.employeeId, filled), context);
 }
 

@@ -6,12 +6,15 @@ import { changeCommands } from '../changes/commands';
 import { entryCommands } from '../clock/commands';
 import { companyCommands, reasonCommands } from '../companies/commands';
 import { scheduleCommands, holidayCommands } from '../companies/schedule-commands';
+import { deletionCommands } from '../deletion/commands';
 import { demoCommands } from '../demo/commands';
 import { employeeCommands } from '../employees/commands';
 import { exportCommands } from '../exports/commands';
 import { expenseCommands } from '../expenses/commands';
 import { operationCommands } from '../operation/commands';
+import { payslipCommands } from '../payslips/commands';
 import { periodCommands } from '../periods/commands';
+import { profileCommands } from '../profile/commands';
 
 /** Each file imports its heavy modules inside its actions, so that every other command starts fast. */
 // prettier-ignore
@@ -30,4 +33,7 @@ export const COMMANDS: ((program: Command) => void)[] = [
   exportCommands,
   changeCommands,
   expenseCommands,
+  payslipCommands,
+  profileCommands,
+  deletionCommands,
 ];
