@@ -17,6 +17,7 @@ export { default as checkCircle } from 'react-native-remix-icon/src/icons/Checkb
 export { default as chevronDown } from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 export { default as chevronLeft } from 'react-native-remix-icon/src/icons/ArrowLeftSLine';
 export { default as chevronRight } from 'react-native-remix-icon/src/icons/ArrowRightSLine';
+export { default as chevronUp } from 'react-native-remix-icon/src/icons/ArrowUpSLine';
 export { default as child } from 'react-native-remix-icon/src/icons/ParentLine';
 export { default as clock } from 'react-native-remix-icon/src/icons/TimeLine';
 export { default as clockIn } from 'react-native-remix-icon/src/icons/LoginCircleLine';
@@ -47,7 +48,7 @@ export { default as offline } from 'react-native-remix-icon/src/icons/WifiOffLin
 export { default as payslip } from 'react-native-remix-icon/src/icons/FileTextLine';
 export { default as percent } from 'react-native-remix-icon/src/icons/PercentLine';
 export { default as phone } from 'react-native-remix-icon/src/icons/PhoneLine';
-export { default as receipt } from 'react-native-remix-icon/src/icons/ReceiptLine';
+export { default as receipt } from 'react-native-remix-icon/src/icons/BillLine';
 export { default as refresh } from 'react-native-remix-icon/src/icons/RefreshLine';
 export { default as report } from 'react-native-remix-icon/src/icons/FileList3Line';
 export { default as rotate } from 'react-native-remix-icon/src/icons/ClockwiseLine';
@@ -63,7 +64,7 @@ export { default as sun } from 'react-native-remix-icon/src/icons/SunLine';
 export { default as tag } from 'react-native-remix-icon/src/icons/PriceTag3Line';
 export { default as team } from 'react-native-remix-icon/src/icons/TeamLine';
 export { default as theme } from 'react-native-remix-icon/src/icons/ContrastLine';
-export { default as thermometer } from 'react-native-remix-icon/src/icons/ThermometerLine';
+export { default as thermometer } from 'react-native-remix-icon/src/icons/TempHotLine';
 export { default as trip } from 'react-native-remix-icon/src/icons/TrainLine';
 export { default as undo } from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
 export { default as unlock } from 'react-native-remix-icon/src/icons/LockUnlockLine';

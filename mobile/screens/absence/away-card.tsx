@@ -24,7 +24,7 @@ import { SPACE } from '@/theme';
 import { ButtonRow } from './button-row';
 import { LastDaySheet } from './last-day-sheet';
 import { OpenAbsenceRow } from './open-absence-row';
-import { useDelivery, type Delivery } from './use-delivery';
+import { isHeldUp, useDelivery, type Delivery } from './use-delivery';
 import { useEndAbsence } from './use-end-absence';
 import { useOneAtATime } from './use-one-at-a-time';
 
@@ -100,7 +100,7 @@ function LastDayQuestion({
 /** Good news takes a quiet line, and anything else a notice. */
 function DeliveryLine(delivery: Delivery): ReactNode {
   const { tone, icon, title, message } = delivery;
-  if (tone === 'warning' || tone === 'danger') return <Notice {...delivery} />;
+  if (isHeldUp(delivery)) return <Notice {...delivery} />;
   return (
     <View style={styles.line}>
       <Icon name={icon} color={tone} size={20} />

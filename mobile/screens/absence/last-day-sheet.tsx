@@ -1,4 +1,5 @@
 import {
+  absenceEndsBeforeStart,
   earliest,
   endAfterLastDay,
   formatAbsenceTimes,
@@ -46,7 +47,10 @@ export function LastDaySheet({ absence, onClose, onNext }: Props): ReactNode {
   };
   const form = useForm<Answer>({
     initialValues: { lastDay: likelyLastDayOf(absence, calendar, now()), restOfToday: !onNext },
-    validate: ({ lastDay }) => ({ lastDay: lastDay === '' ? REQUIRED[language] : undefined }),
+    validate: ({ lastDay }) => {
+      const fault = lastDay === '' ? REQUIRED : absenceEndsBeforeStart().words;
+      return { lastDay: lastDay < firstDay ? fault[language] : undefined };
+    },
     fieldNames: { toAt: 'lastDay' },
     onSubmit: async (answer) => {
       await endAt(endOf(answer));

@@ -22,11 +22,16 @@ import { SPACE } from '@/theme';
 
 import { ButtonRow } from './button-row';
 import { OpenAbsenceRow } from './open-absence-row';
-import { useDelivery, type Delivery } from './use-delivery';
+import { isHeldUp, useDelivery, type Delivery } from './use-delivery';
 import { useEndAbsence } from './use-end-absence';
 import { useWithdraw } from './use-withdraw';
 
-function Verdict({ tone, icon, title, message, actions }: Delivery): ReactNode {
+function Verdict(delivery: Delivery): ReactNode {
+  const t = useT();
+  const { tone, icon, title, actions } = delivery;
+  const message = isHeldUp(delivery)
+    ? `${delivery.message} ${t('absence.delivery.urgent')}`
+    : delivery.message;
   useAnnouncement(`${title}. ${message}`);
   return (
     <>

@@ -4,13 +4,13 @@ import { Notice } from '@/components';
 import { useOpenAbsence, useStandingAbsences, type StandingAbsence } from '@/features/absence/standing';
 import { useAbsenceName } from '@/features/absence/wording';
 
-import { useDelivery } from './use-delivery';
+import { isHeldUp, useDelivery } from './use-delivery';
 
 function Undelivered({ absence }: { absence: StandingAbsence }): ReactNode {
   const name = useAbsenceName()(absence);
   const delivery = useDelivery(absence);
   // What is simply on its way would only make the screen jump.
-  if (delivery?.tone !== 'warning' && delivery?.tone !== 'danger') return null;
+  if (!delivery || !isHeldUp(delivery)) return null;
   return <Notice {...delivery} message={absence.refusal ? `${name}\n${delivery.message}` : name} />;
 }
 

@@ -17,6 +17,9 @@ export interface Delivery {
   actions?: Action[];
 }
 
+/** Stuck or refused, as opposed to received or simply on its way. */
+export const isHeldUp = ({ tone }: Delivery): boolean => tone === 'warning' || tone === 'danger';
+
 /** What the employer knows of a request. `onLeave` runs before one of its actions opens another screen. */
 export function useDelivery(absence: StandingAbsence, onLeave?: () => void): Delivery | undefined {
   const t = useT();
@@ -59,7 +62,7 @@ export function useDelivery(absence: StandingAbsence, onLeave?: () => void): Del
       message: t('absence.delivery.draftAdvice'),
     };
   }
-  if (status === 'withdrawn' && !receivedAt) return undefined;
+  if (status === 'withdrawn' && (!receivedAt || syncState === 'synced')) return undefined;
   if (syncState === 'local' || !receivedAt) {
     return {
       tone: stalled ? 'warning' : 'neutral',

@@ -9,6 +9,15 @@ import { hapticSuccess } from '@/services/haptics';
 
 import { useOneAtATime } from './use-one-at-a-time';
 
+/** Confirms what an absence came to. */
+export function useWelcomeBack(): (ended: AbsenceRequest) => void {
+  const t = useT();
+  const language = useLanguage();
+  const calendar = useCalendar();
+  return (ended) =>
+    showToast(t('absence.away.ended', { times: formatAbsenceTimes(ended, calendar, language) }));
+}
+
 interface Ending {
   endAt: (toAt: Instant) => Promise<void>;
   /** "I'm back": ends it now on the day it began, and otherwise calls `askLastDay`. */
@@ -17,8 +26,7 @@ interface Ending {
 
 /** Unless `onEnded` leads on to something else, the employee is welcomed back. */
 export function useEndAbsence(absence: AbsenceRequest, onEnded?: () => void): Ending {
-  const t = useT();
-  const language = useLanguage();
+  const welcomeBack = useWelcomeBack();
   const calendar = useCalendar();
   const account = useAccount();
   const run = useOneAtATime();
@@ -26,10 +34,8 @@ export function useEndAbsence(absence: AbsenceRequest, onEnded?: () => void): En
   const endAt = async (toAt: Instant): Promise<void> => {
     await comeBack(account, absence.id, toAt);
     hapticSuccess();
-    if (onEnded) return onEnded();
-    showToast(
-      t('absence.away.ended', { times: formatAbsenceTimes({ ...absence, toAt }, calendar, language) }),
-    );
+    if (onEnded) onEnded();
+    else welcomeBack({ ...absence, toAt });
   };
   return {
     endAt,
