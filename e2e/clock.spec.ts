@@ -18,7 +18,10 @@ test('acceptance check 1: clocking in shows a running timer and an open entry fo
   await expect(timer).not.toHaveText(await timer.innerText());
   await expect.poll(() => entriesOf(employee)).toMatchObject([{ date: '2026-09-14', outAt: null }]);
   await app.expectAccessible();
+  await app.openTab('Time');
+  await expect(app.button(/^Monday 14 September, Today, 08:0\d – now/)).toBeVisible();
 
+  await app.openTab('Home');
   await clock.set('2026-09-14T16:30:00+02:00');
   await app.tap('Clock out');
   await expect(app.text('Last out 16:30')).toBeVisible();

@@ -10,6 +10,9 @@ process.on('message', ({ clockOffsetMs }) => {
   process.send('shifted');
 });
 
+// A server that fails to start must be free to end.
+process.channel?.unref();
+
 // Chromium judges a cookie's expiry against this header, which Node would take from the real clock.
 const { writeHead } = ServerResponse.prototype;
 ServerResponse.prototype.writeHead = function (...args) {

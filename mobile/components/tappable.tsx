@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { TOUCH_TARGET } from '@/theme';
 
@@ -11,12 +19,25 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 // Browsers wait 50 ms before showing a press, unless told not to.
 const AT_ONCE = { delayPressIn: 0 };
 
+/** In a browser, Space presses a button by itself, but not a switch, a radio or a tab. */
+function spaceKeyFor({ role = 'button', disabled, onPress }: TappableProps): object | null {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return null;
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
+}
+
 /** The base of all that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ style, ...props }: TappableProps): ReactNode {
   return (
     <Pressable
       role="button"
       {...AT_ONCE}
+      {...spaceKeyFor(props)}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

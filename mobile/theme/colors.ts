@@ -63,7 +63,7 @@ export const DARK_COLORS: Colors = {
   headerButton: '#08231F',
   scrim: 'rgba(0, 0, 0, 0.7)',
   tones: {
-    primary: { ink: '#00BFA5', tint: '#112B27', edge: '#1B4C45' },
+    primary: { ink: '#00BFA5', tint: '#12332E', edge: '#1D524A' },
     success: { ink: '#81C784', tint: '#1A2B1C', edge: '#2E4C31' },
     warning: { ink: '#FFB74D', tint: '#322612', edge: '#5A431B' },
     danger: { ink: '#FF8A80', tint: '#361B1B', edge: '#5F2D2B' },

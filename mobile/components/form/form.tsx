@@ -140,7 +140,7 @@ export function FormScreen<Values, Intent>(
   const { form, submitLabel, footer, children, ...screen } = props;
   const navigation = useNavigation();
   usePreventRemove(form.formik.dirty, ({ data }) => {
-    void form.mayClose().then((yes) => yes && navigation.dispatch(data.action));
+    void form.mayClose().then((yes) => yes && navigation.isFocused() && navigation.dispatch(data.action));
   });
   return (
     <Screen

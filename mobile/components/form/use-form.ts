@@ -44,7 +44,7 @@ export function useForm<Values extends FormikValues, Intent = never>(
   const textOf = useFailureText();
   const ask = useDialog();
   const [failed, setFailed] = useState<{ error: unknown; values: Values }>();
-  const running = useRef<{ intent?: Intent }>(null);
+  const running = useRef<{ intent?: Intent; saved: Promise<boolean> }>(null);
 
   const ownName = (field = ''): string => fieldNames?.[field] ?? field;
 
@@ -68,8 +68,10 @@ export function useForm<Values extends FormikValues, Intent = never>(
       try {
         await onSubmit(values, running.current?.intent);
         resetForm({ values });
+        return true;
       } catch (error) {
         setFailed({ error, values });
+        return false;
       }
     },
   });
@@ -85,21 +87,24 @@ export function useForm<Values extends FormikValues, Intent = never>(
         : undefined,
     submit: (intent) => {
       if (running.current) return;
-      running.current = { intent };
       Keyboard.dismiss();
       setFailed(undefined);
-      void formik.submitForm().finally(() => (running.current = null));
+      const saved = formik.submitForm().finally(() => (running.current = null));
+      running.current = { intent, saved: saved.then(Boolean) };
     },
-    mayClose: async () =>
-      running.current !== null ||
-      !formik.dirty ||
-      (await ask({
+    async mayClose() {
+      // A save that is under way may yet fail, and then the text has to be there still.
+      if (running.current) return running.current.saved;
+      if (!formik.dirty) return true;
+      const confirmed = await ask({
         tone: 'danger',
         title: t('common.form.discardTitle'),
         message: t('common.form.discardMessage'),
         confirm: t('common.form.discard'),
         cancel: t('common.form.keepEditing'),
-      })) === true,
+      });
+      return confirmed === true;
+    },
   };
 }
 

@@ -1,6 +1,6 @@
 import { formatMoment, type Instant } from '@timecard/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, Row, Text } from '@/components';
 import { useCalendar } from '@/features/settings/hooks';
@@ -13,6 +13,10 @@ import { DayProgress } from './day-progress';
 import { RunningTimer, StoppedTimer } from './running-timer';
 import { useClockToggle } from './use-clock-toggle';
 
+// Where these don't fit side by side, the button takes a line of its own.
+const STATE_WIDTH = 132;
+const BUTTON_WIDTH = 166;
+
 /** Both states have the same shape, so the button never moves under the finger. */
 export function ClockCard(): ReactNode {
   const t = useT();
@@ -20,6 +24,7 @@ export function ClockCard(): ReactNode {
   const calendar = useCalendar();
   const today = useToday();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { openEntry, counted } = useTimeBook();
   const { toggle } = useClockToggle();
   const lastOut = counted.entries.at(-1)?.outAt;
@@ -35,7 +40,7 @@ export function ClockCard(): ReactNode {
   return (
     <Card tone="primary">
       <Row spread style={styles.top}>
-        <View style={styles.state}>
+        <View style={[styles.state, { flexBasis: STATE_WIDTH * fontScale }]}>
           <View role="status" style={styles.status}>
             <View
               style={[
@@ -45,7 +50,7 @@ export function ClockCard(): ReactNode {
                   : { borderWidth: 2, borderColor: colors.muted },
               ]}
             />
-            <Text variant="strong" color={openEntry ? 'primary' : 'secondary'}>
+            <Text variant="strong" color={openEntry ? 'success' : 'secondary'}>
               {t(openEntry ? 'home.clockedIn' : 'home.clockedOut')}
             </Text>
           </View>
@@ -56,10 +61,15 @@ export function ClockCard(): ReactNode {
         </View>
         <Button
           size="large"
+          variant={openEntry ? 'outlined' : 'filled'}
           icon={openEntry ? 'clockOut' : 'clockIn'}
           label={t(openEntry ? 'home.clockOut' : 'home.clockIn')}
           onPress={toggle}
-          style={styles.button}
+          style={[
+            styles.button,
+            openEntry && { borderWidth: 2, backgroundColor: colors.surface },
+            { flexBasis: BUTTON_WIDTH * fontScale },
+          ]}
         />
       </Row>
       <DayProgress />
@@ -70,8 +80,8 @@ export function ClockCard(): ReactNode {
 
 const styles = StyleSheet.create({
   top: { rowGap: SPACE.md, marginBottom: SPACE.sm },
-  state: { flexGrow: 1, minWidth: 140, maxWidth: '100%', gap: 2 },
+  state: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 10, height: 10, borderRadius: 5 },
-  button: { flexGrow: 1, minWidth: 160, maxWidth: '100%', minHeight: 72 },
+  button: { flexGrow: 1, maxWidth: '100%', minHeight: 72 },
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { jumpTo, openApp, pass, restartApp, startApi } from '../support/app';
-import { press } from '../support/fields';
+import { pickTime, press } from '../support/fields';
 
 const WEEKDAYS = [{ from: '2024-01-01', minutes: [480, 480, 480, 480, 480, 0, 0] }];
 
@@ -70,4 +70,24 @@ test('a report is due after its period, then overdue, and a reopened one carries
   api.seed('HR /periods/2026-09-01/reopen', { note: 'Friday is missing' });
   await restartApp();
   expect(screen.getByText('September 2026 · Friday is missing')).toBeVisible();
+});
+
+test('"Forgot to clock out?" leads to the form that ends the shift', async () => {
+  const api = startApi('2026-09-15T07:00:00+02:00');
+  api.seed('POST /clock', { inAt: '2026-09-14T08:00:00+02:00' });
+  await openApp();
+  await press('Set the end time');
+  expect(api.writes).toEqual([]);
+  await pickTime('End', '16:30');
+  await press('Save');
+  expect(screen.getByText('Clocked out')).toBeVisible();
+  expect(api.me.entries).toMatchObject([{ outAt: '2026-09-14T14:30:00.000Z' }]);
+});
+
+test('a to-do opens its report', async () => {
+  const api = startApi();
+  api.accountCreatedOn = '2026-08-15';
+  await openApp();
+  await press(/Time report overdue/);
+  expect(screen.getByText('August 2026')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { jumpTo, openApp, startApi } from '../support/app';
-import { press } from '../support/fields';
+import { pickTime, press } from '../support/fields';
 
 const MESSAGE = 'This period is locked.';
 
@@ -42,4 +42,15 @@ test('discarding names all that goes, and waits for a yes', async () => {
   await press('Discard');
   expect(screen.queryByText(MESSAGE)).toBeNull();
   expect(api.me.entries).toEqual([]);
+});
+
+test('a refused shift is corrected in the entry form, and is then sent as one entry', async () => {
+  const api = await openWithRefusedShift();
+  await press('Correct');
+  await pickTime('Start', '08:15');
+  await press('Save');
+  expect(screen.getByText('Everything is sent')).toBeVisible();
+  expect(api.me.entries).toMatchObject([
+    { inAt: '2026-09-14T06:15:00.000Z', outAt: expect.stringContaining('2026-09-14T10:00') },
+  ]);
 });

@@ -98,6 +98,18 @@ test('Back asks before it drops typed text', async () => {
   expect(screen.queryByText('Sample')).toBeNull();
 });
 
+test('Back during a save waits for it, and stays if it fails', async () => {
+  await type('Name', 'Åsa');
+  save.mockImplementation(
+    () => new Promise((_resolve, reject) => setTimeout(reject, 15_000, new ConnectionNeeded())),
+  );
+  await press('Save');
+  await press('Back');
+  await pass(15_000);
+  expect(screen.getByText('Not saved')).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Åsa');
+});
+
 test('a skipped time is explained, and a repeated one asked about', async () => {
   await type('Name', 'Åsa');
   await pickDate('Start date', '2026-03-29');

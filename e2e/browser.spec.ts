@@ -1,0 +1,48 @@
+import { expect, test } from './support/fixtures';
+
+test("the browser's Back asks before it drops typed text, as often as it is pressed", async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.openTab('Time');
+  await app.tap(/^Monday 14 September/);
+  await app.tap('Add entry');
+  const address = page.url();
+  const comment = page.getByRole('textbox', { name: 'Comment' });
+  await comment.fill('Stocktaking');
+
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(comment).toHaveValue('Stocktaking');
+  await expect(page).toHaveURL(address);
+
+  await page.evaluate(() => history.back());
+  await app.tap('Discard');
+  await expect(comment).toBeHidden();
+  await expect(app.button('Add entry')).toBeVisible();
+  await expect(page).not.toHaveURL(address);
+});
+
+test('an address that leads nowhere opens Home', async ({ app, page, server }) => {
+  await app.signIn();
+  await page.goto(`${server.url}/app/no/such/page`);
+  await expect(app.button('Clock in')).toBeVisible();
+});
+
+test('a page opened by its address leads back to Home', async ({ app, page, server }) => {
+  await app.signIn();
+  await page.goto(`${server.url}/app/settings`);
+  await app.tap('Back');
+  await expect(app.button('Clock in')).toBeVisible();
+});
+
+test('a switch and a choice of pills work from the keyboard', async ({ app, page, hr }) => {
+  await hr.patch('/hr/settings', { locationOnClock: 'optional' });
+  await app.signIn();
+  await app.tap('Settings');
+  for (const control of [page.getByRole('switch'), page.getByRole('radio', { name: 'Dark' })]) {
+    await control.press('Space');
+    await expect(control).toBeChecked();
+  }
+});
