@@ -8,5 +8,6 @@ export * from './language';
 export * from './money';
 export * from './page';
 export * from './periods';
+export * from './profile';
 export * from './refusal';
 export * from './values';
