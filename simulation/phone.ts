@@ -14,6 +14,7 @@ export class Phone {
   stepsToLive = Infinity;
   stored = new Map();
   keychain = new Map();
+  receiptFolders = {};
   madeIds = [];
 
   constructor(world, users) {
@@ -61,6 +62,7 @@ export class Phone {
       server: 'https://time.example.com',
       storage: this.storeOver(this.stored, io),
       secureStore: this.storeOver(this.keychain, io),
+      receiptFolder: (name) => this.receiptsIn(name, io),
       adapter: io((request) => network.carry(request, this.signal)),
       newId: () => this.madeIds[this.madeIds.push(dice.uuid()) - 1],
       language: () => 'en',
@@ -86,6 +88,19 @@ export class Phone {
         values.set(key, text);
       }),
       removeItem: io((key) => failByChance() ?? void values.delete(key)),
+    };
+  }
+
+  /** A scan's address is a `data:` URL. */
+  receiptsIn(name, io) {
+    const uris = (this.receiptFolders[name] ??= new Map());
+    const { getItem, setItem, removeItem } = this.storeOver(uris, io);
+    return {
+      keep: setItem,
+      uriOf: getItem,
+      partOf: (id) => getItem(id).then(async (uri) => uri && (await fetch(uri)).blob()),
+      remove: removeItem,
+      ids: async () => [...uris.keys()],
     };
   }
 

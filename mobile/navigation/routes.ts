@@ -23,6 +23,18 @@ export type PageParams = {
   Entry: { date: string; entryId?: string; forgotten?: 'yes' };
   AbsenceDetail: { absenceId: string };
   AbsenceForm: { absenceId?: string; date?: string } | undefined;
+  PersonalDetails: undefined;
+  ContactDetails: undefined;
+  Address: undefined;
+  SalaryPayment: undefined;
+  TradeUnion: undefined;
+  Children: undefined;
+  NextOfKin: undefined;
+  WorkInformation: undefined;
+  Deletion: undefined;
+  Payslips: undefined;
+  Payslip: { payslipId: string };
+  ArrangeShortcuts: undefined;
 };
 
 export type StackParams = PageParams & {

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { ReceiptFiles } from '@/services/receipt-files';
+
 import type { Api } from '../api/client';
 import type { Action, QueueItem } from './item';
 
@@ -15,15 +17,17 @@ interface ActionSpec<Input, Result> {
   creates?: boolean;
   /** It needs only its record to exist, and passes other failed actions on that record. */
   independent?: boolean;
+  /** It hands over what the earlier actions on its record built, so it is discarded with any of them. */
+  concludes?: boolean;
   /** Bookkeeping: not shown as unsent, and dropped if refused. */
   quiet?: boolean;
-  send(api: Api, item: QueueItem<Input>): Promise<Result>;
+  send(api: Api, item: QueueItem<Input>, receipts: ReceiptFiles): Promise<Result>;
   /** Puts the server's answer into the cached queries, before the item leaves the queue. */
   settle(queries: QueryClient, result: Result): void;
   /** The query keys that `settle` writes to and that are fetched again afterwards. */
   touches: readonly string[];
   /** Frees what the item held, such as a file, once it has been sent, replaced or discarded. */
-  release?(item: QueueItem<Input>, remaining: readonly QueueItem[]): Promise<void>;
+  release?(item: QueueItem<Input>, remaining: readonly QueueItem[], receipts: ReceiptFiles): Promise<void>;
 }
 
 export interface ActionKind<Input = unknown, Result = unknown> extends ActionSpec<Input, Result> {

@@ -1,6 +1,7 @@
 import { Refusal, type Instant, type RefusalBody } from '@timecard/domain';
 
 import type { KeyValueStore } from '@/services/key-value-store';
+import type { ReceiptFiles } from '@/services/receipt-files';
 import { StoredValue } from '@/services/stored-value';
 
 import type { ActionKind } from './action-kind';
@@ -11,6 +12,7 @@ type Items = readonly QueueItem[];
 export interface QueueSetup {
   storage: KeyValueStore;
   storageKey: string;
+  receipts: ReceiptFiles;
   kinds: readonly ActionKind[];
   /** Runs on every change, to turn failed items into something that the server may accept. */
   repair: (items: Items, newKey: () => string) => Items;
@@ -25,7 +27,7 @@ export interface AddOptions {
   lateInput?: Promise<object | null>;
 }
 
-const notStored = (): Refusal =>
+export const notStored = (): Refusal =>
   new Refusal('not_stored', {
     en: 'This could not be saved on the phone. Free some space and try again.',
     sv: 'Det gick inte att spara på telefonen. Frigör utrymme och försök igen.',
@@ -84,7 +86,9 @@ export class Queue {
 
   /** What would go with a failed item: nothing can be done to a record that was never made. */
   discardedWith(failed: QueueItem): QueueItem[] {
-    return this.kindOf(failed).creates ? this.stuckOn(failed.recordId) : [failed];
+    const stuck = this.stuckOn(failed.recordId);
+    if (this.kindOf(failed).creates) return stuck;
+    return [failed, ...stuck.filter((item) => item.key !== failed.key && this.kindOf(item).concludes)];
   }
 
   discard(failed: QueueItem): Promise<void> {
@@ -134,7 +138,7 @@ export class Queue {
     const keys = new Set(remaining.map(({ key }) => key));
     for (const gone of before.filter(({ key }) => !keys.has(key))) {
       this.kindOf(gone)
-        .release?.(gone, remaining)
+        .release?.(gone, remaining, this.setup.receipts)
         .catch(() => undefined);
     }
   }

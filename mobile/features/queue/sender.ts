@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Refusal } from '@timecard/domain';
 
 import { Observable } from '@/services/observable';
+import type { ReceiptFiles } from '@/services/receipt-files';
 
 import type { Api } from '../api/client';
 import { ConnectionNeeded } from '@/services/connection-needed';
@@ -17,6 +18,7 @@ export interface SenderSetup {
   queue: Queue;
   api: Api;
   queries: QueryClient;
+  receipts: ReceiptFiles;
   /** Stores the cached queries, so that an accepted action is still seen after a restart. */
   saveQueries: () => Promise<void>;
 }
@@ -86,11 +88,11 @@ export class LaneSender {
   }
 
   private async deliver(item: QueueItem): Promise<void> {
-    const { queue, api, queries, saveQueries } = this.setup;
+    const { queue, api, queries, receipts, saveQueries } = this.setup;
     const kind = queue.kindOf(item);
     let result: unknown;
     try {
-      result = await kind.send(api, item);
+      result = await kind.send(api, item, receipts);
     } catch (error) {
       if (!(error instanceof Refusal) || this.stopped) throw error;
       return kind.quiet ? queue.remove(item) : queue.markFailed(item, error.toBody('en'));

@@ -1,11 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Instant } from '@timecard/domain';
 
+import type { ReceiptFiles } from '@/services/receipt-files';
 import { StoredValue } from '@/services/stored-value';
 
 import { Api } from '../api/client';
 import type { Tokens } from '../api/tokens';
 import { createTransport } from '../api/transport';
+import { removeStrayReceipts } from '../expenses/queued-expenses';
 import type { Lane } from '../queue/action-kind';
 import { Queue } from '../queue/queue';
 import { LaneSender } from '../queue/sender';
@@ -23,6 +25,7 @@ export interface Account extends Pick<Device, 'newId'> {
   api: Api;
   queries: QueryClient;
   queue: Queue;
+  receipts: ReceiptFiles;
   senders: Record<Lane, LaneSender>;
   timeBook: TimeBookSource;
   taps: TapGuard;
@@ -79,9 +82,11 @@ export async function openAccount(
   });
   const queries = createQueryClient();
   const saved = new SavedQueries(queries, storage, keys.queries);
+  const receipts = device.receiptFolder(keys.receipts);
   const queue = new Queue({
     storage,
     storageKey: keys.queue,
+    receipts,
     kinds: ACTION_KINDS,
     repair: joinRefusedIns,
     newId,
@@ -92,8 +97,9 @@ export async function openAccount(
     empty: {},
   });
   await Promise.all([saved.restore(), queue.items.load(), preferences.load()]);
+  removeStrayReceipts(receipts, queue.items.get).catch(() => undefined);
 
-  const setup = { queue, api, queries, saveQueries: saved.save };
+  const setup = { queue, api, queries, receipts, saveQueries: saved.save };
   const senders = { time: new LaneSender('time', setup), money: new LaneSender('money', setup) };
   const lanes = Object.values(senders);
   const sendNow = async (): Promise<void> => void (await Promise.all(lanes.map((lane) => lane.flush())));
@@ -106,6 +112,7 @@ export async function openAccount(
     api,
     queries,
     queue,
+    receipts,
     senders,
     timeBook: watchTimeBook(queries, queue, employeeId),
     taps: new TapGuard(now),

@@ -3,6 +3,7 @@ import { toInstant } from '@timecard/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { currentLanguage } from '@/i18n';
+import { receiptFolder } from '@/services/receipt-folder';
 import { secureStore } from '@/services/secure-store';
 import { serverAddress } from '@/services/server-address';
 
@@ -12,6 +13,7 @@ export const thisPhone = (): Device => ({
   server: serverAddress(),
   storage: AsyncStorage,
   secureStore,
+  receiptFolder,
   newId: randomUUID,
   language: currentLanguage,
   now: () => toInstant(Date.now()),

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { disk } from './file-system';
 import { phone } from './phone';
 
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://timecard.example';
@@ -16,6 +17,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-secure-store', () => require('./phone').secureStoreModule);
+jest.mock('expo-file-system', () => require('./file-system').fileSystemModule);
 jest.mock('expo-network', () => require('./phone').networkModule);
 jest.mock('expo-web-browser', () => require('./phone').browserModule);
 jest.mock('expo-crypto', () => require('./phone').cryptoModule);
@@ -30,6 +32,7 @@ configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {
   await AsyncStorage.clear();
   phone.reset();
+  disk.clear();
 });
 
 afterEach(() => jest.useRealTimers());

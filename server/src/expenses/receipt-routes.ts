@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 
 import multipart from '@fastify/multipart';
 import { invalidInput, RECEIPT_MAX_BYTES, uuid } from '@timecard/domain';
@@ -24,9 +25,14 @@ const noFile = (): Error =>
 
 async function uploadOf(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > RECEIPT_MAX_BYTES + MAX_BODY_BYTES) throw receiptTooHeavy();
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   const files: Buffer[] = [];
   try {
-    for await (const part of request.files()) files.push(await part.toBuffer());
+    for await (const part of request.files()) {
+      // By itself, the library reads an oversized file to its end before refusing it.
+      const overflow = once(part.file, 'limit').then(() => Promise.reject(new RequestFileTooLargeError()));
+      files.push(await Promise.race([part.toBuffer(), overflow]));
+    }
   } catch (error) {
     throw codeOf(error) === 'FST_REQ_FILE_TOO_LARGE' ? receiptTooHeavy() : noFile();
   }

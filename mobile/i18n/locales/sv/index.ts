@@ -1,5 +1,6 @@
 export { absence } from './absence';
 export { common } from './common';
+export { expenses } from './expenses';
 export { home } from './home';
 export { settings } from './settings';
 export { signIn } from './sign-in';

@@ -2,9 +2,11 @@ import { Calendar, notFound, offsetChangesOf, Refusal } from '@timecard/domain';
 
 import { absenceRoutes } from './absence-routes';
 import { accountRoutes, publicRoutes } from './account-routes';
+import { expenseRoutes } from './expense-routes';
+import { profileRoutes } from './profile-routes';
 import { timeRoutes } from './time-routes';
 
-const ROUTES = { ...accountRoutes, ...timeRoutes, ...absenceRoutes };
+const ROUTES = { ...accountRoutes, ...timeRoutes, ...absenceRoutes, ...expenseRoutes, ...profileRoutes };
 
 const offsetChanges = offsetChangesOf('Europe/Stockholm');
 
@@ -46,6 +48,8 @@ const newEmployee = (id, firstName) => ({
   history: {},
   periods: {},
   absences: [],
+  expenses: [],
+  trips: [],
 });
 
 const refusal = (status, code, message) => ({ status, data: { code, message } });
@@ -109,7 +113,10 @@ export class MemoryApi {
     if (kind === 'networkError') throw new Error('Network Error');
     if (kind === 'delay') await new Promise((resolve) => setTimeout(resolve, ms));
     const { status, data } = this.answer(config);
-    return { status, data: data instanceof ArrayBuffer ? data : JSON.stringify(data), headers: {}, config };
+    // A file is `{type, bytes}`.
+    const { type = 'application/json', bytes = JSON.stringify(data) } = data.bytes ? data : {};
+    const body = config.responseType === 'arraybuffer' ? Uint8Array.from(Buffer.from(bytes)).buffer : bytes;
+    return { status, data: body, headers: { 'content-type': type }, config };
   };
 
   answer({ method: verb, url, data, params, headers }) {
