@@ -1,4 +1,5 @@
 import { addMinutes, isEditableAbsence, openAbsenceOf } from '@timecard/domain';
+import sharp from 'sharp';
 
 import {
   changeAbsence,
@@ -7,6 +8,7 @@ import {
   requestAbsence,
   takeBackAbsence,
 } from '@/features/absence/absence-actions';
+import { saveExpense, saveTrip } from '@/features/expenses/claim-actions';
 import { addEntry, changeEntry, clockIn, clockOut, dropEntry } from '@/features/time/clock-actions';
 
 const entryStarted = (inAt) => ({
@@ -21,6 +23,9 @@ const entryClosed = (recordId, outAt) => ({
   values: { outAt },
 });
 const absenceMade = (fromAt) => ({ kinds: ['absence.create'], announced: ['submitted'], values: { fromAt } });
+
+const blank = sharp({ create: { width: 60, height: 90, channels: 3, background: 'white' } });
+const SCAN = `data:image/jpeg;base64,${(await blank.jpeg().toBuffer()).toString('base64')}`;
 
 const position = async () => ({ lat: 59.33, lng: 18.07 });
 
@@ -121,6 +126,37 @@ export const DEEDS = {
     return { run: () => takeBackAbsence(account, absence.id), deeds: neverStored ? [] : [deed], replaces };
   },
 
+  fileExpense({ account, now }) {
+    const merchant = `Shop ${now}`;
+    const fields = {
+      date: '2026-09-01',
+      merchant,
+      amount: '120.00',
+      vatAmount: '24.00',
+      currency: 'SEK',
+      category: 'meals',
+      description: '',
+    };
+    return {
+      run: () => saveExpense(account, { fields, receipt: { uri: SCAN }, submit: true }),
+      deeds: [{ kinds: ['expense.create'], announced: ['submitted'], values: { merchant } }],
+    };
+  },
+
+  fileTrip({ account, now }) {
+    const fields = {
+      departAt: addMinutes(now, -300),
+      returnAt: now,
+      destination: 'Lund',
+      country: 'SE',
+      purpose: '',
+    };
+    return {
+      run: () => saveTrip(account, fields),
+      deeds: [{ kinds: ['trip.create'], announced: ['submitted'], values: { returnAt: now } }],
+    };
+  },
+
   sendAgain({ account, dice }) {
     const item = dice.oneOf(account.queue.items.get().filter(({ refusal }) => refusal));
     return item && { run: () => account.queue.sendAgain(item), deeds: [] };
@@ -148,6 +184,8 @@ export const DEED_WEIGHTS = {
   editAbsence: 1,
   comeBack: 4,
   withdraw: 1,
+  fileExpense: 1,
+  fileTrip: 1,
   sendAgain: 2,
   discard: 3,
 };

@@ -15,6 +15,8 @@ export class Network {
 
   async deliver({ method, url, params, data, headers }) {
     const sent = { ...headers.toJSON() };
+    // A platform names a form's boundary itself.
+    if (data instanceof FormData) delete sent['Content-Type'];
     if (this.dropsKeys) delete sent['Idempotency-Key'];
     const query = Object.fromEntries(Object.entries(params ?? {}).filter(([, value]) => value !== undefined));
     this.underWay++;

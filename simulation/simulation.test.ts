@@ -48,6 +48,7 @@ test.each(SEEDS)(
     const { world, feed, faults } = await simulate({ seed, tally });
     expect(faults).toEqual([]);
     expect(tally.serverFaults).toBe(0);
+    expect(feed.filter(({ type, record }) => type === 'expense' && !record.receiptImageId)).toEqual([]);
 
     for (const { id } of world.staff) {
       const stored = await world.server.db
