@@ -1,5 +1,5 @@
 import { invalidInput, text } from '@timecard/domain';
-import { array, boolean, mixed, object } from 'yup';
+import { array, boolean, object, type ArraySchema } from 'yup';
 
 import { invite, resetPassword } from '../auth/invitations';
 import { endSessionsOf } from '../auth/sessions';
@@ -18,13 +18,12 @@ const MAX_UPSERT_ITEMS = 10_000;
 const MAX_UPSERT_BYTES = 8 * 2 ** 20;
 const MAX_NAMED_INVITEES = 1000;
 
-// The import checks each record itself, so that it can name every faulty one.
-const uncheckedRecord = mixed<StaffRow['values']>()
-  .nullable()
-  .meta({ jsonSchema: jsonSchemaOf(staffRecordSchema) });
-
 const upsertSchema = object({
-  items: array(uncheckedRecord).max(MAX_UPSERT_ITEMS).required(),
+  // The import checks each record itself, so that it can name every faulty one.
+  items: (array() as ArraySchema<(StaffRow['values'] | null)[], object>)
+    .max(MAX_UPSERT_ITEMS)
+    .required()
+    .meta({ jsonSchema: { items: jsonSchemaOf(staffRecordSchema) } }),
   dryRun: boolean(),
 });
 

@@ -51,9 +51,18 @@ export const page = (language: Language, title: string, content: Html): string =
       <body>
         <header>
           <div>
-            <svg viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" aria-hidden="true">
-              <circle cx="12" cy="12" r="9" />
-              <path d="M12 7v5h5" />
+            <svg
+              viewBox="0 0 96 96"
+              fill="none"
+              stroke="currentColor"
+              stroke-width="7"
+              stroke-linecap="round"
+              stroke-linejoin="round"
+              aria-hidden="true"
+            >
+              <path
+                d="M48 11a37 37 0 1 0 0 74 37 37 0 1 0 0-74ZM36 40 48 52 64 33M48 12v7M84 48h-7M48 84v-7M12 48h7"
+              />
             </svg>
             Timecard
           </div>

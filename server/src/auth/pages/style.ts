@@ -8,8 +8,8 @@ export const STYLE = `
 }
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #121212; --surface: #1e1e1e; --band: #004d43; --primary: #00bfa5; --on-primary: #00201b;
-    --text: #f5f5f5; --quiet: #b3b3b3; --border: #757575; --tint: #10302c;
+    --page: #121212; --surface: #1e1e1e; --band: #0c3631; --primary: #00bfa5; --on-primary: #00201b;
+    --text: #f5f5f5; --quiet: #b3b3b3; --border: #757575; --tint: #112b27;
     --error: #ff8a80; --error-tint: #3a1a1a;
   }
 }
@@ -18,7 +18,7 @@ body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.45 s
 header { background: var(--band); color: #fff; border-radius: 0 0 20px 20px; }
 header div, main { max-width: 28rem; margin: 0 auto; padding: 24px 20px; }
 header div { display: flex; align-items: center; gap: 12px; font-size: 1.25rem; font-weight: 600; }
-header svg { flex: none; width: 44px; height: 44px; padding: 9px; border-radius: 50%; background: #fff; color: var(--band); }
+header svg { flex: none; width: 44px; height: 44px; padding: 6px; border-radius: 50%; background: #fff; color: var(--band); }
 main { overflow-wrap: anywhere; }
 h1 { margin: 8px 0; color: var(--primary); font-size: 1.75rem; line-height: 1.2; }
 p { margin: 8px 0; color: var(--quiet); }
@@ -28,6 +28,8 @@ input { width: 100%; padding: 0 15px; border: 1px solid var(--border); backgroun
 input[readonly] { border-color: transparent; background: var(--tint); }
 input[aria-invalid] { border-color: var(--error); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+input:focus-visible { outline-offset: -1px; }
+input[aria-invalid]:focus-visible { outline-color: var(--error); }
 button { border: 0; font-weight: 600; cursor: pointer; }
 button:active, .button:active { opacity: .8; }
 .button {
