@@ -7,6 +7,7 @@ import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
 
 import { forgetAddress, LINKING } from './linking';
+import { RestingTab } from './resting-tab';
 import type { PageParams, StackParams, TabParams } from './routes';
 import { PAGES, TABS } from './screens';
 import { TAB_ICONS, TabBar } from './tab-bar';
@@ -19,7 +20,11 @@ type Load = () => ComponentType;
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ route, children }) => <RestingTab routeKey={route.key}>{children}</RestingTab>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {(Object.keys(TAB_ICONS) as (keyof TabParams)[]).map(
         (name) => TABS[name] && <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />,
       )}
