@@ -62,6 +62,9 @@ const HR_ROUTES: Routes[] = [
   hrDeletionRoutes,
 ];
 
+/** For a whole request to arrive, so that a stalled upload does not hold its connection for ever. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
 /** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */
 export const DEFAULT_RATE_LIMIT = 3000;
 
@@ -104,6 +107,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     logger: log ? loggerOf(log) : false,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: 300 },
     frameworkErrors: answerError,
     // A request on an open connection is still served while the server shuts down.

@@ -39,7 +39,15 @@ test("the feed tells what happened, in order, once, and only to the employee's c
   });
   expect(await feedOf(hr, '', 3)).toEqual(first);
   expect((await feedOf((await addCompany()).hr)).items).toEqual([]);
-  await refused(hr.get('/hr/changes?cursor=5'));
+});
+
+test('a cursor that was never handed out is refused, however often it is sent', async () => {
+  const { employee, hr } = await startCompany();
+  await accepted(employee.post('/clock', { inAt: at('09-14 08:00') }));
+  await accepted(employee.post('/clock', { outAt: NOW }));
+
+  for (const cursor of ['1', '1', 'x', '-1']) await refused(hr.get(`/hr/changes?cursor=${cursor}`));
+  expect((await feedOf(hr)).items).toHaveLength(2);
 });
 
 test('two readers each get every change of concurrent writers, in the same order', async () => {

@@ -4,6 +4,7 @@ import { notFound } from '@timecard/domain';
 import { expect, test } from 'vitest';
 
 import { rowSet } from '../src/db/bulk';
+import { DatabaseAway } from '../src/db/errors';
 import { startCompany } from './support/harness';
 import { onPostgres } from './support/storage';
 
@@ -68,3 +69,16 @@ test.runIf(onPostgres)('an employee whom another transaction holds does not hold
   const meanwhile = await storedActions(db).finally(() => holder.commit().execute());
   expect([meanwhile, await held]).toEqual([['free'], 'held']);
 });
+
+test.runIf(onPostgres)(
+  'a statement that a migration has outdated fails once as unavailable, then works',
+  async () => {
+    const { db, employee } = await startCompany();
+    const read = () => db.selectFrom('employees').selectAll().where('id', '=', employee.id).execute();
+    await read();
+    await db.schema.alterTable('employees').addColumn('nickname', 'text').execute();
+
+    await expect(read()).rejects.toBeInstanceOf(DatabaseAway);
+    expect(await read()).toMatchObject([{ nickname: null }]);
+  },
+);

@@ -36,7 +36,13 @@ export class Calendar {
 
   /** The instant as the company's clocks showed it, such as `2026-10-25T02:30:00.000+02:00`. */
   withOffset(instant: Instant): string {
-    return toInstant(this.wallClockOf(instant)).slice(0, -1) + formatOffset(this.offsetAt(instant));
+    const ms = Date.parse(instant);
+    const { offsetMinutes } = this.changeAt(ms);
+    // Exports call this for every row, and `toISOString` would take a tenth of their time.
+    const shown = new Date(ms + offsetMinutes * MINUTE_MS);
+    const time = [shown.getUTCHours(), shown.getUTCMinutes(), shown.getUTCSeconds()].map(twoDigits).join(':');
+    const fraction = `${shown.getUTCMilliseconds()}`.padStart(3, '0');
+    return `${utcDateOf(shown.getTime())}T${time}.${fraction}${formatOffset(offsetMinutes)}`;
   }
 
   /** None where a clock change skips the time, and two where one repeats it. */

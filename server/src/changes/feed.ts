@@ -10,7 +10,7 @@ export interface Change extends Omit<Selectable<ChangeTables['changes']>, 'id' |
 }
 
 /** Its cursor is never null: it is where to go on from, now or later. */
-export interface FeedPage extends Page<Change> {
+interface FeedPage extends Page<Change> {
   nextCursor: string;
   hasMore: boolean;
 }
@@ -19,12 +19,7 @@ export interface FeedPage extends Page<Change> {
  * Gives committed changes their places, and returns the last place given. Writers insert without
  * one, so they never wait for each other, and a slow commit lands after every cursor handed out.
  */
-function numberChanges(
-  db: Database,
-  companyId: string,
-  wantedThrough: number,
-  count: number,
-): Promise<number> {
+function numberChanges(db: Database, companyId: string, after: number, count: number): Promise<number> {
   return db.transaction().execute(async (trx) => {
     // Readers take turns through this row.
     const { lastPosition } = await trx
@@ -33,7 +28,9 @@ function numberChanges(
       .onConflict((conflict) => conflict.column('companyId').doUpdateSet({ companyId }))
       .returning('lastPosition')
       .executeTakeFirstOrThrow();
-    if (lastPosition >= wantedThrough) return lastPosition;
+    // Such a cursor, perhaps from before a restored backup, would skip changes in silence.
+    if (after > lastPosition) throw badCursor();
+    if (lastPosition >= after + count) return lastPosition;
 
     const oldest = trx
       .selectFrom('changes')
@@ -58,10 +55,7 @@ export async function changesAfter(db: Database, companyId: string, query: PageQ
   if (!/^\d{0,15}$/.test(query.cursor ?? '')) throw badCursor();
   const after = Number(query.cursor ?? 0);
   const limit = limitOf(query);
-  const lastPosition = await numberChanges(db, companyId, after + limit + 1, limit + 1);
-  // Such a cursor, perhaps from before a restored backup, would skip changes in silence.
-  if (after > lastPosition) throw badCursor();
-
+  const lastPosition = await numberChanges(db, companyId, after, limit + 1);
   const through = Math.min(after + limit, lastPosition);
   const items = await db
     .selectFrom('changes')

@@ -3,11 +3,11 @@ import { CompiledQuery, type Insertable, type Selectable } from 'kysely';
 import { isPostgres, type Database } from './database';
 import type { Tables } from './tables';
 
-export type TableName = keyof Tables;
+type TableName = keyof Tables;
 type ColumnOf<Table extends TableName> = keyof Selectable<Tables[Table]> & string;
 
 /** A row as it is read back, so JSON columns hold their values. Columns with a default may be left out. */
-export type NewRow<Table extends TableName> = {
+type NewRow<Table extends TableName> = {
   [Column in keyof Insertable<Tables[Table]>]: Selectable<Tables[Table]>[Column & ColumnOf<Table>];
 };
 

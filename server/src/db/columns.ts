@@ -4,7 +4,7 @@ import { sql, type ColumnDefinitionBuilder, type Expression, type Kysely } from 
 export type Migration = (db: Kysely<unknown>, types: ColumnTypes) => Promise<void>;
 
 /** The column types that are spelled differently in the two databases. `boolean` and `json` are not. */
-export type ColumnTypes = Record<'text' | 'blob' | 'serialKey', Expression<unknown>>;
+type ColumnTypes = Record<'text' | 'blob' | 'serialKey', Expression<unknown>>;
 
 export const POSTGRES_TYPES: ColumnTypes = {
   // Byte order, as in SQLite, whatever the database's locale.

@@ -7,7 +7,7 @@ import type { Tables } from './tables';
 type Key<Name extends string> = Record<Name, string>;
 
 /** A query with named holes, compiled once, which a reader can answer for many keys in one round trip. */
-export interface Lookup<Name extends string = string, Row = unknown> {
+interface Lookup<Name extends string = string, Row = unknown> {
   id: number;
   names: readonly Name[];
   query(db: Database, key: Record<Name, Expression<string>>): SelectQueryBuilder<Tables, never, Row>;

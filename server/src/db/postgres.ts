@@ -9,8 +9,15 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_PARAMETERS = 40;
 
-// Connection faults, exhausted resources, shutdown, a standby after failover, and a lost deadlock.
-const AWAY_CODES = /^(08|53|57P|25006|40P01)/;
+// Connection faults, exhausted resources, shutdown, timeouts, a standby after failover, and a lost deadlock.
+const AWAY_CODES = /^(08|53|57|55P03|25006|40P01)/;
+
+/** Whether the statement itself is at fault, so that a new connection would fare no better. */
+const isStatementFault = (error: Error): boolean =>
+  error instanceof pg.DatabaseError &&
+  !AWAY_CODES.test(codeOf(error)) &&
+  // A newer node has migrated a table under a prepared statement.
+  error.routine !== 'RevalidateCachedQuery';
 
 const statementNames = new Map<string, string>();
 
@@ -27,7 +34,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   let isBroken = false;
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     client.query({ name: nameOf(text, values), text, values }).catch((error: Error) => {
-      if (error instanceof pg.DatabaseError && !AWAY_CODES.test(codeOf(error))) throw error;
+      if (isStatementFault(error)) throw error;
       isBroken = true;
       throw new DatabaseAway(error);
     });
@@ -46,6 +53,7 @@ export function connectPostgres(connectionString: string): Database {
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     application_name: 'timecard',
   });
   // A lost connection fails its next query and is replaced. Unheard, the event would end the process.

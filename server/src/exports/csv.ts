@@ -40,7 +40,7 @@ export const exportQuery = object({
     ({ from, to }) => !(daysBetween(from, to) >= MAX_DAYS),
   );
 
-export type ExportQuery = InferType<typeof exportQuery>;
+type ExportQuery = InferType<typeof exportQuery>;
 
 async function* csvChunks(
   table: CsvExport,

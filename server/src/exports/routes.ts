@@ -8,11 +8,15 @@ export const hrExportRoutes: Routes = (api, services) => {
     api.get(
       `/export/${table.name}`,
       { schema: { summary: table.summary, description, querystring: exportQuery } },
-      ({ company, query }, reply) =>
+      ({ company, query, log }, reply) =>
         reply
           .type('text/csv; charset=utf-8')
           .header('content-disposition', `attachment; filename="${table.name}-${query.from}-${query.to}.csv"`)
-          .send(csvStream(table, services, company, query)),
+          .send(
+            csvStream(table, services, company, query).on('error', (err) =>
+              log.error({ err }, 'export failed'),
+            ),
+          ),
     );
   }
 };

@@ -14,7 +14,8 @@ export const STAFF_COLUMNS = ['employeeNumber', 'externalId', 'firstName', 'last
 
 export const staffCells = (employee: ExportedEmployee): Cell[] => STAFF_COLUMNS.map((name) => employee[name]);
 
-const EMPLOYEE_DAYS_AT_A_TIME = 1500;
+const EMPLOYEE_DAYS_AT_A_TIME = 750;
+const MAX_EMPLOYEES_AT_A_TIME = 100;
 
 /** Everyone's rows by employee number, for so few people at a time that memory stays level. */
 export async function* rowsByEmployee(
@@ -23,7 +24,9 @@ export async function* rowsByEmployee(
   range: DateRange,
   rowsOf: (employee: ExportedEmployee) => Promise<Cell[][]>,
 ): AsyncGenerator<Cell[][]> {
-  const count = Math.min(100, Math.ceil(EMPLOYEE_DAYS_AT_A_TIME / (daysBetween(range.start, range.end) + 1)));
+  const days = daysBetween(range.start, range.end) + 1;
+  const count = Math.min(MAX_EMPLOYEES_AT_A_TIME, Math.ceil(EMPLOYEE_DAYS_AT_A_TIME / days));
+  let previous: Promise<Cell[][][]> = Promise.resolve([]);
   for (let after: string | undefined = ''; after !== undefined;) {
     const staff: ExportedEmployee[] = await db
       .selectFrom('employees')
@@ -33,9 +36,15 @@ export async function* rowsByEmployee(
       .orderBy('employeeNumber')
       .limit(count)
       .execute();
-    yield (await Promise.all(staff.map(rowsOf))).flat();
     after = staff[count - 1]?.employeeNumber;
+    // The database works on this part while the one before is written. A fault is thrown in its turn.
+    const part = Promise.all(staff.map(rowsOf));
+    part.catch(() => {});
     // SQLite never waits, so other requests must be given their turn.
     await nextTurn();
+    const rows = (await previous).flat();
+    if (rows.length > 0) yield rows;
+    previous = part;
   }
+  yield (await previous).flat();
 }

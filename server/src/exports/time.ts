@@ -15,7 +15,7 @@ const ofLastChange = <Name extends 'at' | 'by'>(column: Name): AliasedRawBuilder
 
 const markedEntries = lookup(DAYS_KEY, (db, key) =>
   selectEntriesOnDays(db, key)
-    .selectAll()
+    .select(['id', 'date', 'inAt', 'outAt', 'source', 'clockSkewMinutes', 'comment'])
     .select([ofLastChange('at'), ofLastChange('by')]),
 );
 

@@ -19,7 +19,11 @@ const createEntries: Migration = async ({ schema }, { text, serialKey }) => {
     .addColumn('clockSkewMinutes', 'integer')
     .addColumn('lengthConfirmed', 'boolean', required)
     .execute();
-  await schema.createIndex('entriesByStart').on('clockEntries').columns(['employeeId', 'inAt']).execute();
+  await schema
+    .createIndex('entriesByStart')
+    .on('clockEntries')
+    .columns(['employeeId', 'inAt', 'outAt'])
+    .execute();
   await schema
     .createIndex('oneOpenEntry')
     .unique()
