@@ -20,6 +20,7 @@ const PLOT_HEIGHT = 64;
 const LABELS_HEIGHT = 34;
 const AXIS_WIDTH = 32;
 const LABEL_WIDTH = 32;
+const LABEL_OVERHANG = 4;
 
 /** In hours. */
 interface Bar {
@@ -49,21 +50,22 @@ function PlotView({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
   const { colors } = useTheme();
   const top = 2 * Math.ceil(Math.max(1, ...bars.map(heightOf)) / 2);
   const points = (hours: number): number => (hours * PLOT_HEIGHT) / top;
-  const step = (width - AXIS_WIDTH) / bars.length;
+  const step = (width - AXIS_WIDTH - LABEL_OVERHANG) / bars.length;
   const barWidth = Math.min(28, step * 0.68);
   const spacing = step - barWidth;
 
+  const fillsOf = (bar: Bar): ReactNode => (
+    <View style={styles.fills}>
+      {bar.away > 0 && <View style={[styles.away, { height: points(bar.away) }]} />}
+      {bar.worked > 0 && <View style={[styles.worked, { height: points(bar.worked) }]} />}
+      {bar.target > 0 && points(heightOf(bar) - bar.target) > 3 && (
+        <View style={[styles.notch, { bottom: points(bar.target) }]} />
+      )}
+    </View>
+  );
+
   const data = bars.map((bar) => ({
     value: heightOf(bar),
-    barInnerComponent: () => (
-      <View style={styles.fills}>
-        {bar.away > 0 && <View style={[styles.away, { height: points(bar.away) }]} />}
-        {bar.worked > 0 && <View style={[styles.worked, { height: points(bar.worked) }]} />}
-        {bar.target > 0 && points(heightOf(bar) - bar.target) > 3 && (
-          <View style={[styles.notch, { bottom: points(bar.target) }]} />
-        )}
-      </View>
-    ),
     labelComponent: () => (
       <View style={[styles.label, { left: (step - LABEL_WIDTH) / 2 }]}>
         {bar.isToday && <View style={styles.today} />}
@@ -79,6 +81,7 @@ function PlotView({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
   return (
     <BarChart
       {...{ data, barWidth, spacing }}
+      barInnerComponent={(_, index = 0) => fillsOf(bars[index]!)}
       width={width - AXIS_WIDTH}
       height={PLOT_HEIGHT}
       initialSpacing={spacing / 2}
@@ -163,7 +166,7 @@ const useStyles = themedStyles((colors) => ({
   },
   worked: { backgroundColor: colors.tones.primary.ink },
   target: { backgroundColor: colors.tones.primary.edge },
-  away: { backgroundColor: colors.tones.warning.edge, borderWidth: 1, borderColor: colors.tones.warning.ink },
+  away: { backgroundColor: colors.tones.neutral.tint, borderWidth: 1, borderColor: colors.muted },
   notch: { position: 'absolute', width: '100%', height: 1.5, backgroundColor: colors.surface },
   label: { width: LABEL_WIDTH, alignItems: 'center' },
   today: {

@@ -84,7 +84,12 @@ function DayBody({ report, date }: { report: Report; date: CalendarDate }): Reac
       <RefusedEntries entries={entries} locked={locked} />
       <LongShiftPrompts on={date} />
       {remarks.map((remark, index) => (
-        <Notice key={index} tone="warning" title={remarkText(remark, t)} />
+        <Notice
+          key={index}
+          tone="warning"
+          title={remarkText(remark, t)}
+          message={remark.kind === 'shortRest' ? t('time.day.shortRest') : undefined}
+        />
       ))}
       <DayTotals day={day} isOver={date < today && !isOngoing} />
       {entries.length > 0 && <DayEntries entries={entries} locked={locked} />}

@@ -1,4 +1,3 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   elapsedMinutesOf,
   formatDuration,
@@ -15,11 +14,9 @@ import {
   FormScreen,
   Notice,
   RowGroup,
-  showToast,
   TextField,
   TypedTimeField,
   useDialog,
-  useFailureDialog,
 } from '@/components';
 import { useAccount } from '@/features/session/context';
 import { useSettings } from '@/features/settings/hooks';
@@ -42,30 +39,18 @@ export function EntryForm(subject: EntrySubject): ReactNode {
   const voice = useVoice();
   const { t, language, calendar } = voice;
   const account = useAccount();
-  const navigation = useNavigation();
   const ask = useDialog();
-  const showFailure = useFailureDialog();
   const now = useNow();
   const today = useToday();
   const { employmentStart } = useSettings();
-  const { form, values, objection } = useEntryForm(subject);
+  const { form, values, objection, leaveAfter } = useEntryForm(subject);
   const fields = form.values;
   const entry = useTimeBook().entries.find(({ id }) => id === subject.entry?.id);
   // The day that is chosen may lie in a period whose entries and lock the phone has not read.
   useReport(useRouteDate(fields.date));
-  // Once saved, a new entry would clash with itself for as long as the screen takes to leave.
-  const isEditing = useIsFocused() && !form.formik.isSubmitting;
 
   const mayStayOpen = subject.entry?.outAt === null || fields.date === today;
   const isWhole = values && (values.outAt !== null || mayStayOpen);
-
-  const leaveAfter = (action: Promise<void>, done: string): void => {
-    form.formik.resetForm({ values: fields });
-    action.then(() => {
-      navigation.goBack();
-      showToast(done);
-    }, showFailure);
-  };
 
   const remove = async (doomed: ClockEntry): Promise<void> => {
     const confirmed = await ask({
@@ -144,14 +129,10 @@ export function EntryForm(subject: EntrySubject): ReactNode {
           )
         )}
       </RowGroup>
-      {isWhole &&
-        objection &&
-        isEditing &&
-        !form.failure &&
-        objection.words[language] !== entry?.refusal?.message && (
-          <Notice tone="danger" message={objection.words[language]} announce />
-        )}
-      {isWhole && objection?.code !== 'end_not_after_start' && <EntryLength values={values} />}
+      {isWhole && objection && objection.words[language] !== entry?.refusal?.message && (
+        <Notice tone="danger" message={objection.words[language]} announce />
+      )}
+      {isWhole && (values.outAt === null || values.outAt >= values.inAt) && <EntryLength values={values} />}
       <ZoneNote />
       <RowGroup>
         <TextField

@@ -16,7 +16,7 @@ export interface Figure {
 export const differenceFigure = (label: string, minutes: number): Figure => ({
   label,
   value: signedDuration(minutes),
-  tone: minutes < 0 ? 'warning' : 'success',
+  tone: minutes === 0 ? undefined : minutes < 0 ? 'warning' : 'success',
 });
 
 /** Small labelled values side by side, or `paired` in two columns. */

@@ -25,13 +25,18 @@ export function RefusedEntries(props: { entries: readonly Shown<ClockEntry>[]; l
   };
   const again: Action = { label: t('unsent.sendAgain'), onPress: () => void sendAgain().catch(showFailure) };
   const show: Action = { label: t('time.showUnsent'), onPress: () => navigation.navigate('Unsent') };
-  const reason = refused.find((entry) => !unlocked.includes(entry))?.refusal?.message;
+  const first = refused.find((entry) => !unlocked.includes(entry));
+  const correct = first &&
+    !props.locked && {
+      label: t('unsent.correct'),
+      onPress: () => navigation.navigate('Entry', { date: first.date, entryId: first.id }),
+    };
   return (
     <Notice
       tone="danger"
       title={t('time.refused', { count: refused.length })}
-      message={joined([reason ?? t('time.refusedByLock'), t('time.refusedKept')], ' ')}
-      actions={unlocked.length > 0 ? [again, show] : [show]}
+      message={joined([first?.refusal?.message ?? t('time.refusedByLock'), t('time.refusedKept')], ' ')}
+      actions={[...(unlocked.length > 0 ? [again] : correct ? [correct] : []), show]}
     />
   );
 }

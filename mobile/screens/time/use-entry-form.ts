@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   attempt,
   Refusal,
@@ -10,7 +10,7 @@ import {
 } from '@timecard/domain';
 import { useEffect, useState } from 'react';
 
-import { showToast, useForm, type FormHandle } from '@/components';
+import { showToast, useFailureDialog, useForm, type FormHandle } from '@/components';
 import { useAccount } from '@/features/session/context';
 import { addEntry, changeEntry, planEntryEdit, planNewEntry } from '@/features/time/clock-actions';
 import {
@@ -38,12 +38,16 @@ interface EntryForm {
   values: EntryValues | undefined;
   /** What saving them would meet, such as a clash. */
   objection: Refusal | undefined;
+  /** For an action that takes the place of saving, and so must not wait for the fields to be right. */
+  leaveAfter: (action: Promise<void>, toast: string) => void;
 }
 
 export function useEntryForm({ date, entry, forgotten }: EntrySubject): EntryForm {
   const t = useT();
   const account = useAccount();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const showFailure = useFailureDialog();
   const context = useDayContext();
   const { calendar } = context;
   const { counted, entries } = useTimeBook();
@@ -86,11 +90,27 @@ export function useEntryForm({ date, entry, forgotten }: EntrySubject): EntryFor
   const { date: typedDate, start, endDate } = form.values;
   useEffect(() => void validateForm(), [validateForm, typedDate, start.time, endDate]);
 
+  // Leaving waits for the render in which the form no longer counts as changed, or Back would ask.
+  const [farewell, setFarewell] = useState<string>();
+  useEffect(() => {
+    if (farewell === undefined) return;
+    if (navigation.isFocused()) navigation.goBack();
+    showToast(farewell);
+  }, [farewell, navigation]);
+  const leaveAfter = (action: Promise<void>, toast: string): void =>
+    void action.then(() => {
+      form.formik.resetForm({ values: form.values });
+      setFarewell(toast);
+    }, showFailure);
+
+  // Once saved, a new entry would clash with itself for as long as the screen takes to leave.
+  const isEditing = isFocused && farewell === undefined && !form.formik.isSubmitting && !form.failure;
   const values = valuesOf(form.values, calendar);
   const plan =
+    isEditing &&
     values &&
     attempt(() =>
       entry ? planEntryEdit(account, entry.id, changesOf(entry, values)) : planNewEntry(account, values),
     );
-  return { form, values, objection: plan instanceof Refusal ? plan : undefined };
+  return { form, values, leaveAfter, objection: plan instanceof Refusal ? plan : undefined };
 }

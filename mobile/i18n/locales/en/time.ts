@@ -91,8 +91,8 @@ export const time = {
     daysToCome_other: '{{count}} days are still to come',
     from: 'From {{day}}',
     emptyDay: 'No time or absence',
-    longShift: 'A very long shift: {{duration}}',
-    shortRest: 'Only {{duration}} of rest before',
+    longShift: 'Very long shift: {{duration}}',
+    shortRest: 'Short rest: {{duration}}',
     openAbsence: 'An absence has no end yet',
   },
 
@@ -100,6 +100,7 @@ export const time = {
     previous: 'Previous day',
     next: 'Next day',
     entries: 'Entries',
+    shortRest: 'That is how long you were off between the last working day and this one.',
     break: 'Break {{duration}}',
     carriedOver: 'The shift from {{day}} ran until {{time}}. All of it counts on the day it began.',
     add: 'Add entry',

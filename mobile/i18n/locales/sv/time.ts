@@ -53,7 +53,7 @@ export const time: typeof english = {
   refused_other: '{{count}} pass har nekats',
   refusedByLock: 'Rapporten var låst då, och är nu öppen igen.',
   refusedKept: 'Det finns kvar på telefonen och räknas inte förrän arbetsgivaren har tagit emot det.',
-  showUnsent: 'Visa det som inte är skickat',
+  showUnsent: 'Visa oskickat',
 
   lock: {
     complete: 'Låst, väntar på godkännande',
@@ -93,8 +93,8 @@ export const time: typeof english = {
     daysToCome_other: '{{count}} dagar återstår',
     from: 'Från {{day}}',
     emptyDay: 'Varken tid eller frånvaro',
-    longShift: 'Ett mycket långt pass: {{duration}}',
-    shortRest: 'Bara {{duration}} vila före',
+    longShift: 'Mycket långt pass: {{duration}}',
+    shortRest: 'Kort vila: {{duration}}',
     openAbsence: 'En frånvaro saknar slut',
   },
 
@@ -102,6 +102,7 @@ export const time: typeof english = {
     previous: 'Föregående dag',
     next: 'Nästa dag',
     entries: 'Pass',
+    shortRest: 'Så länge var du ledig mellan förra arbetsdagen och den här.',
     break: 'Rast {{duration}}',
     carriedOver: 'Passet från {{day}} pågick till {{time}}. Hela passet räknas på dagen då det började.',
     add: 'Lägg till pass',

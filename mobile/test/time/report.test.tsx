@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import * as text from '@/components/text';
+
+import { goOffline, jumpTo, pass, restartApp } from '../support/app';
+import { press } from '../support/fields';
+import { addShift, apiWith, at, card, openDay, openTimeTab, sees, WEEKDAYS } from './support';
+
+jest.mock('@/components/text', () => {
+  const actual = jest.requireActual('@/components/text');
+  return { ...actual, Text: jest.fn(actual.Text) };
+});
+
+const FRIDAY_EVENING = '2026-09-04T18:00:00+02:00';
+const dayNames = () =>
+  screen.queryAllByLabelText(/^\w+day \d+ \w+/).map((day) => day.props.accessibilityLabel.split(',')[0]);
+
+test('the summary sets worked against expected up to yesterday, and words tell the days apart', async () => {
+  const api = apiWith(FRIDAY_EVENING, [
+    ['09-01 21:00', '09-02 07:15'],
+    ['09-04 08:00', '09-04 12:00'],
+  ]);
+  addShift(api, '09-02 19:00', '09-02 23:00', { source: 'edited' });
+  api.settings.schedules = WEEKDAYS;
+  api.settings.holidays = [{ date: '2026-09-07', name: 'Founders day' }];
+  await openTimeTab();
+
+  sees('18 h 15 min');
+  sees('Worked, 4 h of it today');
+  sees('24 h');
+  sees('−9 h 45 min');
+  sees('3 Oct');
+  sees('18 h 15 min of 32 h');
+  expect(card('Chart')).toHaveAccessibleName(/3 days worked\. 1 met the target and 2 fell short\./);
+  expect(card('Tuesday 1 ')).toHaveAccessibleName(/21:00–07:15, Ends next day, 10 h 15 min, \+2 h 15 min$/);
+  expect(card('Wednesday 2 ')).toHaveAccessibleName(/19:00–23:00, Edited, 4 h, −4 h$/);
+  expect(card('Thursday 3 ')).toHaveAccessibleName(/No time or absence, −8 h$/);
+  expect(card('Saturday 5 ')).toHaveAccessibleName(/Weekend$/);
+  expect(card('Monday 7 ')).toHaveAccessibleName(/Founders day$/);
+  expect(dayNames()).toHaveLength(30);
+  expect(dayNames()[0]).toBe('Friday 4 September');
+
+  await press('To check 1', 'radio');
+  expect(dayNames()).toEqual(['Thursday 3 September']);
+  await press('Absence', 'radio');
+  sees('No absence in this period');
+});
+
+test('without a schedule no target or difference is shown', async () => {
+  apiWith(FRIDAY_EVENING, [['09-01 08:00', '09-01 16:00']]);
+  await openTimeTab();
+  expect(screen.queryByText(/Expected|Difference| of /)).toBeNull();
+  expect(card('Tuesday 1 ')).toHaveAccessibleName('Tuesday 1 September, 08:00–16:00, 8 h');
+});
+
+test('an absence shows on each day it touches, clipped to its period, and lowers what is expected', async () => {
+  const api = apiWith('2026-10-02T18:00:00+02:00', [['09-29 08:00', '09-29 11:00']]);
+  api.settings.schedules = WEEKDAYS;
+  const times = { fromAt: at(api, '09-29 11:00'), toAt: at(api, '10-02 00:00') };
+  api.seed('POST /absences', { reasonCode: 'child_care', ...times });
+  await openTimeTab();
+  await press('Absence', 'radio');
+  expect(dayNames()).toEqual(['Thursday 1 October']);
+
+  await press('Previous period');
+  expect(card('Wednesday 30 ')).toHaveAccessibleName(/September, Sick child, All day$/);
+  expect(card('Tuesday 29 ')).toHaveAccessibleName(/08:00–11:00, Sick child, 11:00–24:00, 3 h$/);
+  await openDay('Tuesday 29 September');
+  sees('11:00–24:00 · 5 h');
+  await press(/Sick child/);
+  sees('Absence request');
+});
+
+test('the current and the previous period open offline, and an earlier one asks for a connection', async () => {
+  const api = apiWith(FRIDAY_EVENING, [
+    ['08-31 08:00', '08-31 15:00'],
+    ['09-01 08:00', '09-01 16:30'],
+  ]);
+  await openTimeTab();
+  await goOffline(api);
+  await restartApp();
+  await press('Time', 'tab');
+  expect(card('Tuesday 1 September')).toHaveAccessibleName(/8 h 30 min/);
+  await press('Previous period');
+  expect(card('Monday 31 August')).toHaveAccessibleName(/7 h/);
+  await press('Previous period');
+  sees('Connection needed');
+  await press('Go to the current period');
+  sees('September 2026');
+});
+
+test('the periods reach from the start of the employment to the current one', async () => {
+  const api = apiWith(FRIDAY_EVENING);
+  api.settings.employmentStart = '2026-07-29';
+  await openTimeTab();
+  expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
+  await press('All periods');
+  await press(/July 2026/);
+  expect(dayNames()).toEqual(['Friday 31 July', 'Thursday 30 July', 'Wednesday 29 July']);
+  expect(screen.getByRole('button', { name: 'Previous period' })).toBeDisabled();
+});
+
+test('a running shift redraws nothing on the tab each second, and no day card each minute', async () => {
+  apiWith(FRIDAY_EVENING, [['09-01 08:00', '09-01 16:30'], ['09-04 17:00']]);
+  await openTimeTab();
+  await pass(2000);
+  const drawn = () => text.Text.mock.calls.map(([props]) => props).filter(({ role }) => role !== 'timer');
+  text.Text.mockClear();
+  for (let second = 0; second < 5; second++) await pass(1000);
+  expect(drawn()).toEqual([]);
+
+  await jumpTo('2026-09-04T18:05:00+02:00');
+  expect(drawn().map(({ children }) => children)).not.toContain('08:00–16:30');
+});
