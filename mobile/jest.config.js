@@ -12,7 +12,11 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // As in Metro: the compiled copy holds worklets from an older Reanimated.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],

@@ -15,4 +15,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
+// pdf.js starts its worker from a file of its own, so that file is served as it is.
+config.resolver.assetExts.push('worker.min.mjs');
+
 module.exports = config;

@@ -9,7 +9,7 @@ export const MAX_RELATIVES = 30;
 export const withoutSeparators = (typed: string): string => typed.replace(/[\s.\-\u2010-\u2015\u2212]/g, '');
 
 export const isEmailAddress = (value: string): boolean =>
-  /^[^\s@,;<>:]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(value);
+  /^[^\s\p{C}@,;<>:]+@[\p{L}\d_-]+(\.[\p{L}\d-]+)+$/u.test(value);
 
 const isBlank = (value: string): boolean => value.trim() === '';
 

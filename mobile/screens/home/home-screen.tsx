@@ -8,6 +8,7 @@ import { useLanguage, useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
 import { HomeAbsence } from '../absence/home-absence';
+import { ShortcutGrid } from '../shortcuts/shortcut-grid';
 import { ClockCard } from './clock-card';
 import { LocationDenied, LocationQuestion } from './location-notices';
 import { LongShiftPrompts, RefusedClockIn, WrongClockNotice } from './shift-prompts';
@@ -35,6 +36,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       <LocationDenied />
       <LocationQuestion />
       <TodoList />
+      <ShortcutGrid />
     </Screen>
   );
 }

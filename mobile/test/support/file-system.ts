@@ -37,6 +37,15 @@ class File extends Entry {
 }
 
 class Directory extends Entry {
+  static pickDirectoryAsync = async () => new Directory('file:///chosen');
+
+  /** Refuses a name that is taken, as iOS does. */
+  createFile(name) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error(`${file.uri} already exists`);
+    return file;
+  }
+
   create() {
     disk.set(this.uri, null);
   }

@@ -20,6 +20,5 @@ export const publicRoutes = {
 };
 
 export const accountRoutes = {
-  'GET /me': ({ employee: { id, firstName } }) => ({ employee: { id, firstName } }),
   'GET /settings': ({ api }) => api.settings,
 };

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { onlineManager, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+/** For what is never stored on the phone. It is read whenever its screen comes into view. */
+export function useLiveQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
+  const enabled = useIsFocused();
+  const query = useQuery({ ...options, enabled, staleTime: 0 });
+  const { refetch } = query;
+  // Being offline is only a hint, so a call decides whether a connection is missing.
+  useEffect(
+    () => onlineManager.subscribe((online) => void (enabled && !online && refetch())),
+    [enabled, refetch],
+  );
+  return query;
+}
