@@ -94,10 +94,10 @@ function addKeyCommands(keys: Command): void {
     withCompany(flags, async (services, { id: companyId, calendar }) =>
       printTable(
         (await listApiKeys(services, companyId)).map(({ id, name, createdAt, revokedAt }) => ({
-          Name: name,
-          Created: calendar.dateOf(createdAt),
-          Revoked: revokedAt && calendar.dateOf(revokedAt),
-          Id: id,
+          name,
+          created: calendar.dateOf(createdAt),
+          revoked: revokedAt && calendar.dateOf(revokedAt),
+          id,
         })),
         'There are no keys yet. Run "timecard keys create NAME".',
       ),

@@ -2,18 +2,23 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { default as Provider, Interaction } from 'oidc-provider';
 
 import type { Services } from '../services';
+import { hashSecret } from './bearer';
 import { checkCredentials } from './credentials';
+import { activeIdentity, type Identity } from './identities';
 import { companyChoicePage, signInPage } from './pages/forms';
 import { pageLanguageOf } from './pages/language';
 import { signInExpiredPage } from './pages/notices';
 import { postedField, sendPage } from './pages/serving';
 import { WORDS } from './pages/words';
 
-/** Who has given the right password in this interaction, and when. */
+/** Which accounts' passwords were given in this interaction, and when. */
 interface Proof {
-  employeeIds: string[];
+  passwords: string[];
   seconds: number;
 }
+
+/** Changes with the password, so that a reset also stops a sign-in that is under way. */
+const passwordMarkOf = ({ id, passwordHash }: Identity): string => hashSecret(id + passwordHash);
 
 /** Found by a cookie that only this browser has, and that other sites' forms don't carry. */
 const interactionOf = (
@@ -44,9 +49,9 @@ export async function answerSignInForm(
     return reply.redirect(await provider.interactionResult(request.raw, reply.raw, result), 303);
   }
 
-  const chosen = postedField(request, 'account');
   const earlier = interaction.result?.proof as Proof | undefined;
-  if (earlier?.employeeIds.includes(chosen)) return finish(chosen, earlier);
+  const chosen = earlier && (await activeIdentity(services, postedField(request, 'account')));
+  if (chosen && earlier.passwords.includes(passwordMarkOf(chosen))) return finish(chosen.id, earlier);
 
   const email = postedField(request, 'email');
   const verdict = await checkCredentials(services, email, postedField(request, 'password'));
@@ -61,10 +66,10 @@ export async function answerSignInForm(
   }
 
   const proof: Proof = {
-    employeeIds: verdict.identities.map(({ id }) => id),
+    passwords: verdict.identities.map(passwordMarkOf),
     seconds: Math.floor(Date.parse(services.now()) / 1000),
   };
-  if (proof.employeeIds.length === 1) return finish(proof.employeeIds[0]!, proof);
+  if (verdict.identities.length === 1) return finish(verdict.identities[0]!.id, proof);
   await provider.interactionResult(request.raw, reply.raw, { proof });
   return sendPage(reply, 200, companyChoicePage(language, verdict.identities));
 }

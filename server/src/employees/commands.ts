@@ -3,6 +3,7 @@ import { Option, type Command } from 'commander';
 import { addCompanyCommand, sharedGroup } from '../cli/define';
 import { withCompany, type CompanyOption } from '../cli/session';
 import { printTable } from '../cli/table';
+import { lowerCase, typedDate } from '../cli/typed';
 import { findEmployee } from '../companies/staff';
 import { allPages } from '../http/paging';
 import type { ImportFlags } from './import-command';
@@ -41,13 +42,13 @@ export function employeeCommands(program: Command): void {
       const staff = await allPages((query) => listStaff(services, company, query));
       printTable(
         staff.map((employee) => ({
-          Number: employee.employeeNumber,
-          Name: `${employee.firstName} ${employee.lastName}`,
-          Email: employee.workEmail,
-          Department: employee.department,
-          Start: employee.employmentStart,
-          End: employee.employmentEnd,
-          Account: employee.account.replace('_', ' '),
+          number: employee.employeeNumber,
+          name: `${employee.firstName} ${employee.lastName}`,
+          email: employee.workEmail,
+          department: employee.department,
+          start: employee.employmentStart,
+          end: employee.employmentEnd,
+          account: employee.account.replace('_', ' '),
         })),
         'There are no employees yet. Run "timecard employees import FILE".',
       );
@@ -59,14 +60,12 @@ export function employeeCommands(program: Command): void {
     description:
       'End an employment. After that day they cannot sign in, and their records stay. "none" takes it back',
     example: 'employees leave asa@example.com 2026-12-31',
-  }).action((typed: string, lastDay: string, flags: CompanyOption) =>
+  }).action((typed: string, typedDay: string, flags: CompanyOption) =>
     withCompany(flags, async (services, company) => {
       const employee = await findEmployee(services.db, company, typed);
-      const isTakenBack = lastDay.toLowerCase() === 'none';
-      await setEmploymentEnd(services, employee, isTakenBack ? null : lastDay);
-      console.log(
-        `${employee.workEmail} ${isTakenBack ? 'has no last day' : `can sign in through ${lastDay}`}.`,
-      );
+      const lastDay = lowerCase(typedDay) === 'none' ? null : typedDate(typedDay);
+      await setEmploymentEnd(services, employee, lastDay);
+      console.log(`${employee.workEmail} ${lastDay ? `can sign in through ${lastDay}` : 'has no last day'}.`);
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { invalidInput, text } from '@timecard/domain';
+import { calendarDate, invalidInput, text } from '@timecard/domain';
 import { array, boolean, object, type ArraySchema } from 'yup';
 
 import { invite, resetPassword } from '../auth/invitations';
@@ -11,7 +11,7 @@ import { jsonSchemaOf } from '../http/openapi';
 import { pageQuery } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { importStaff } from './import';
-import { employmentEndSchema, listStaff, setEmploymentEnd } from './staff';
+import { listStaff, setEmploymentEnd } from './staff';
 import { staffRecordSchema, type StaffRow } from './staff-record';
 
 const MAX_UPSERT_ITEMS = 10_000;
@@ -31,6 +31,8 @@ const inviteSchema = object({
   employees: array(text(254).required()).min(1).max(MAX_NAMED_INVITEES),
   all: boolean(),
 });
+
+const employmentEndSchema = object({ employmentEnd: calendarDate().nullable().defined() });
 
 export const hrEmployeeRoutes: Routes = (api, services) => {
   const { db } = services;

@@ -1,7 +1,5 @@
-import { calendarDate, checked, text, type Words } from '@timecard/domain';
+import { calendarDate, checked, countryCode, isEmailAddress, text, type Words } from '@timecard/domain';
 import { object, type InferType, type StringSchema } from 'yup';
-
-import { country } from '../companies/schemas';
 
 export const MAX_IMPORT_ROWS = 100_000;
 
@@ -15,8 +13,10 @@ const line = (): StringSchema =>
 
 const email = (): StringSchema =>
   text(254).concat(
-    checked('email', { en: 'Must be one email address.', sv: 'Måste vara en enda e-postadress.' }, (value) =>
-      /^[^\s\p{C}@,;<>:]+@[\p{L}\d_-]+(\.[\p{L}\d-]+)+$/u.test(value),
+    checked(
+      'email',
+      { en: 'Must be one email address.', sv: 'Måste vara en enda e-postadress.' },
+      isEmailAddress,
     ),
   );
 
@@ -40,7 +40,7 @@ export const staffRecordSchema = object({
   street: line().nullable(),
   postalCode: line().nullable(),
   city: line().nullable(),
-  country: country.nullable(),
+  country: countryCode().nullable(),
 });
 
 export type StaffRecord = InferType<typeof staffRecordSchema>;

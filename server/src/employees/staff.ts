@@ -1,5 +1,4 @@
-import { calendarDate, invalidInput, parse, type CalendarDate, type Page } from '@timecard/domain';
-import { object } from 'yup';
+import { invalidInput, type CalendarDate, type Page } from '@timecard/domain';
 
 import type { Company } from '../companies/company';
 import { hasLeft } from '../companies/staff';
@@ -47,15 +46,12 @@ export async function listStaff(
   return pageOf(staff, limit, ({ employeeNumber }) => [employeeNumber]);
 }
 
-export const employmentEndSchema = object({ employmentEnd: calendarDate().nullable().defined() });
-
 /** Sets the last day on which someone can sign in, or with null takes it back. Their records stay. */
 export async function setEmploymentEnd(
   { db }: Services,
   employee: EmployeeRow,
-  lastDay: CalendarDate | null,
+  employmentEnd: CalendarDate | null,
 ): Promise<void> {
-  const { employmentEnd } = parse(employmentEndSchema, { employmentEnd: lastDay });
   if (employmentEnd && employmentEnd < employee.employmentStart)
     throw invalidInput(ENDS_BEFORE_START, 'employmentEnd');
   await db.updateTable('employees').set({ employmentEnd }).where('id', '=', employee.id).execute();

@@ -20,6 +20,7 @@ const HEADERS = {
   'content-security-policy': CONTENT_POLICY,
   'permissions-policy': 'camera=(self), geolocation=(self), microphone=()',
   'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
   'x-content-type-options': 'nosniff',
   vary: 'accept-encoding',
 };

@@ -96,3 +96,18 @@ test('an API key is shown once, stored hashed, and stops working when revoked', 
   expect((await cli('keys', 'list')).stdout).toMatch(/^Accounting +[\d-]{10} +[\d-]{10} /m);
   expect((await cli('keys', 'revoke', 'accounting')).code).toBe(1);
 });
+
+test('the commands reset a password, end sessions and close an account', async () => {
+  const { cli, browser, email, statusWith } = await startWithAccount();
+  expect((await cli('employees', 'invite', '--url', 'https://time.example.com')).code).toBe(2);
+  const { stdout } = await cli('employees', 'reset-password', email, '--url', 'https://time.example.com/');
+  expect(stdout).toMatch(/^workEmail,link\n\S+,https:\/\/time\.example\.com\/auth\/invitation\/\S+\n$/);
+  await browser.visit(stdout.trim().split(',').at(-1), { password: PASSWORD });
+
+  const tokens = await browser.signIn(email);
+  expect((await cli('employees', 'end-sessions', email)).stdout).toContain('Sessions ended: 1');
+  expect(await statusWith(tokens.access_token)).toBe(401);
+
+  expect((await cli('employees', 'leave', email, '31 Aug 2026')).stdout).toContain('through 2026-08-31');
+  await expect(browser.signIn(email)).rejects.toThrow('403');
+});

@@ -172,3 +172,14 @@ test('an email in two companies opens only the accounts whose password was typed
   const { returnedTo } = await submit({ account: samePassword.id });
   expect(claimsOf((await browser.redeem(returnedTo, verifier)).body.id_token).sub).toBe(samePassword.id);
 });
+
+test('a reset also stops a sign-in that is waiting at the choice of company', async () => {
+  const { browser, email, employee, hr, addCompany, addEmployee, db } = await startWithAccount();
+  await setFirstPassword(db, await addEmployee((await addCompany()).company, { workEmail: email }), PASSWORD);
+  const { submit } = await browser.startSignIn();
+  expect((await submit({ email, password: PASSWORD })).page).toContain('Choose company');
+
+  const { link } = (await hr.post(`/hr/employees/${email}/reset-password`)).body;
+  await browser.visit(link, { password: 'a brand new password' });
+  expect((await submit({ account: employee.id })).returnedTo).toBeNull();
+});

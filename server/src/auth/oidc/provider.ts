@@ -106,7 +106,9 @@ export async function createProvider(
     interactions: { policy: loginOnly(), url: (_ctx, { uid }) => `${SIGN_IN_PATH}/${uid}` },
     loadExistingGrant: grantEverything,
     findAccount: async (_ctx, id) =>
-      (await activeIdentity(services, id)) && { accountId: id, claims: () => ({ sub: id }) },
+      (await activeIdentity(services, id))?.passwordHash
+        ? { accountId: id, claims: () => ({ sub: id }) }
+        : undefined,
     extraTokenClaims: ({ oidc: { entities } }) => ({
       authTime: (entities.RefreshToken ?? entities.AuthorizationCode)!.authTime,
     }),

@@ -28,6 +28,7 @@ const sourceOf = (inline: string): string =>
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'cache-control': 'no-store',
+  'strict-transport-security': 'max-age=31536000',
   // An invitation's address is a secret.
   'referrer-policy': 'no-referrer',
   // No form-action: browsers apply it to the redirect back to the app too.
