@@ -26,6 +26,7 @@ import {
   blankValues,
   changesOf,
   isOpenEnded,
+  isWithinCalendar,
   requestOf,
   valuesOf,
   type AbsenceValues,
@@ -62,15 +63,19 @@ export function AbsenceForm({
   const reasonOf = ({ reasonCode }: AbsenceValues): AbsenceReason | undefined =>
     reasonNamed(reasonCode, settings);
 
+  const dateFault = (date: CalendarDate, notBefore: CalendarDate = date): string | undefined => {
+    if (date === '') return REQUIRED[language];
+    if (!isWithinCalendar(date)) return t('absence.form.checkYear');
+    // The day before the first would end at the very instant of the start, which the rule lets through.
+    return date < notBefore ? absenceEndsBeforeStart().words[language] : undefined;
+  };
   const dateFaults = (values: AbsenceValues): Record<string, string | undefined> => {
     const { from, to, wholeDays } = values;
-    const hasEnd = !isOpenEnded(values, reasonOf(values));
-    // The day before the first would end at the very instant of the start, which the rule lets through.
-    const endFault =
-      to.date === '' ? REQUIRED : to.date < from.date ? absenceEndsBeforeStart().words : undefined;
     return {
-      [wholeDays ? 'from.date' : 'from']: from.date === '' ? REQUIRED[language] : undefined,
-      [wholeDays ? 'to.date' : 'to']: hasEnd ? endFault?.[language] : undefined,
+      [wholeDays ? 'from.date' : 'from']: dateFault(from.date),
+      [wholeDays ? 'to.date' : 'to']: isOpenEnded(values, reasonOf(values))
+        ? undefined
+        : dateFault(to.date, from.date),
     };
   };
 
@@ -146,7 +151,7 @@ export function AbsenceForm({
           name="comment"
           icon="comment"
           label={t('absence.form.comment')}
-          placeholder={t('absence.form.commentHint')}
+          hint={t('absence.form.commentHint')}
           multiline
         />
       </RowGroup>

@@ -12,7 +12,7 @@ import { useLanguage, useT } from '@/i18n';
 import type { Navigation } from '@/navigation/routes';
 
 // Years of history would make the tab slow to open.
-const FIRST_FEW = 15;
+const FIRST_FEW = 10;
 
 function AbsenceCard({ absence, thisYear }: { absence: StandingAbsence; thisYear: string }): ReactNode {
   const t = useT();

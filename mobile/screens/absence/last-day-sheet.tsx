@@ -48,6 +48,7 @@ export function LastDaySheet({ absence, onClose, onNext }: Props): ReactNode {
   const form = useForm<Answer>({
     initialValues: { lastDay: likelyLastDayOf(absence, calendar, now()), restOfToday: !onNext },
     validate: ({ lastDay }) => {
+      if (lastDay > today) return { lastDay: t('absence.lastDay.notYet') };
       const fault = lastDay === '' ? REQUIRED : absenceEndsBeforeStart().words;
       return { lastDay: lastDay < firstDay ? fault[language] : undefined };
     },

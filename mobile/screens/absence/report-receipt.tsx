@@ -7,10 +7,10 @@ import {
   shiftEndedBy,
   workedMinutesOf,
 } from '@timecard/domain';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconBadge, ListRow, RowGroup, Text } from '@/components';
+import { Button, IconBadge, ListRow, RowGroup, Text, useReveal } from '@/components';
 import type { StandingAbsence } from '@/features/absence/standing';
 import { useCalendar } from '@/features/settings/hooks';
 import { useTimeBook } from '@/features/time/hooks';
@@ -32,10 +32,14 @@ function Verdict(delivery: Delivery): ReactNode {
   const message = isHeldUp(delivery)
     ? `${delivery.message} ${t('absence.delivery.urgent')}`
     : delivery.message;
+  const reveal = useReveal();
+  const view = useRef<View>(null);
+  // The sheet may have been scrolled to reach a reason.
+  useEffect(() => reveal(view.current, { animated: false }), [reveal]);
   useAnnouncement(`${title}. ${message}`);
   return (
     <>
-      <View role="status" style={styles.verdict}>
+      <View ref={view} collapsable={false} role="status" style={styles.verdict}>
         <IconBadge name={icon} tone={tone} size={64} round />
         <Text variant="heading" centered style={styles.title}>
           {title}

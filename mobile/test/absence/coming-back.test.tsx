@@ -73,12 +73,15 @@ describe('"I\'m back" on a later day asks for the last day away', () => {
     expect(api.me.absences[0].toAt).toMatch(/^2026-09-14T06:00/);
   });
 
-  test('a day before the first is refused', async () => {
+  test.each([
+    ['2026-09-08', 'The end cannot be before the start.'],
+    ['2026-09-15', 'Choose today or an earlier day.'],
+  ])('%s is refused', async (lastDay, message) => {
     const api = await openAway('09-09');
     await press("I'm back");
-    await pickDate('Last day away', '2026-09-08');
+    await pickDate('Last day away', lastDay);
     await press('End absence');
-    expect(shows('The end cannot be before the start.')).toBe(true);
+    expect(shows(message)).toBe(true);
     expect(api.writes).toEqual([]);
   });
 });

@@ -77,6 +77,8 @@ test('each fault is explained, and sends nothing', async () => {
   expect([shows('The end cannot be before the start.'), shows('Must be at most 100.')]).toEqual([true, true]);
   await type('Part of each day', 'half');
   expect(shows('Must be a number.')).toBe(true);
+  await pickDate('Last day', '9999-12-31');
+  expect(shows('This is too far from today. Check the year.')).toBe(true);
   expect(api.writes).toEqual([]);
 });
 
