@@ -38,6 +38,16 @@ function FromTheTop({ subject, children }: { subject: string; children: ReactNod
   );
 }
 
+/** HR may have approved or reopened the period while another screen was in front. */
+function useRefreshOnFocus(periodId: CalendarDate): void {
+  const { queries } = useAccount();
+  useFocusEffect(
+    useCallback(() => {
+      void queries.refetchQueries({ queryKey: [PERIOD, periodId] }, { cancelRefetch: false });
+    }, [queries, periodId]),
+  );
+}
+
 export function TimeScreen({ navigation, route }: RouteProps<'Time'>): ReactNode {
   const t = useT();
   const { queries } = useAccount();
@@ -48,15 +58,8 @@ export function TimeScreen({ navigation, route }: RouteProps<'Time'>): ReactNode
   const report = query.data;
   const locked = report !== undefined && isLockedStatus(report.status);
   const [isListOpen, setListOpen] = useState(false);
+  useRefreshOnFocus(start);
 
-  // HR may have approved or reopened it while another screen was in front.
-  useFocusEffect(
-    useCallback(() => {
-      void queries.refetchQueries({ queryKey: [PERIOD, start] }, { cancelRefetch: false });
-    }, [queries, start]),
-  );
-
-  // With no id the tab follows the calendar into the next period.
   const show = (periodId?: CalendarDate): void => {
     setListOpen(false);
     navigation.setParams({ periodId });

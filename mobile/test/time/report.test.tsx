@@ -8,7 +8,7 @@ import { addShift, apiWith, at, card, openDay, openTimeTab, sees, WEEKDAYS } fro
 
 jest.mock('@/components/text', () => {
   const actual = jest.requireActual('@/components/text');
-  return { ...actual, Text: jest.fn(actual.Text) };
+  return { ...actual, Text: jest.fn((props) => <actual.Text {...props} />) };
 });
 
 const FRIDAY_EVENING = '2026-09-04T18:00:00+02:00';
