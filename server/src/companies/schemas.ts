@@ -1,4 +1,12 @@
-import { checked, LOCATION_MODES, PERIOD_LENGTHS, text, wholeNumber } from '@timecard/domain';
+import {
+  checked,
+  countryCode,
+  currencyCode,
+  filledText,
+  LOCATION_MODES,
+  PERIOD_LENGTHS,
+  wholeNumber,
+} from '@timecard/domain';
 import { array, boolean, object, string, type InferType } from 'yup';
 
 /** The IANA spelling of a zone typed in any case, or nothing where there is no such zone. */
@@ -12,13 +20,7 @@ export function zoneSpelling(typed: string): string | undefined {
   }
 }
 
-const regions = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-
-const companyName = text(200).test(
-  'not-blank',
-  { en: 'Must not be blank.', sv: 'Får inte vara tomt.' },
-  (name) => name?.trim() !== '',
-);
+const companyName = filledText(200);
 const timeZone = checked(
   'time-zone',
   {
@@ -27,22 +29,8 @@ const timeZone = checked(
   },
   (name) => zoneSpelling(name) !== undefined,
 );
-export const country = checked(
-  'country',
-  {
-    en: 'Must be a two-letter country code, such as SE.',
-    sv: 'Måste vara en landskod med två bokstäver, som SE.',
-  },
-  (code) =>
-    /^[A-Z]{2}$/.test(code) &&
-    regions.of(code) !== undefined &&
-    new Intl.Locale(`und-${code}`).region === code,
-);
-const currencyDefault = checked(
-  'currency',
-  { en: 'Must be a currency code, such as SEK.', sv: 'Måste vara en valutakod, som SEK.' },
-  (code) => Intl.supportedValuesOf('currency').includes(code),
-);
+const country = countryCode();
+const currencyDefault = currencyCode();
 const periodLength = string().oneOf(PERIOD_LENGTHS);
 
 export const newCompanySchema = object({
@@ -64,7 +52,7 @@ export const settingsEditSchema = object({
   periodLength,
   locationOnClock: string().oneOf(LOCATION_MODES),
   reportDueDays: wholeNumber(1, 60),
-  expenseCategories: array(text(50).required()).min(1).max(100),
+  expenseCategories: array(filledText(50).required()).min(1).max(100),
 });
 
 export type SettingsEdit = InferType<typeof settingsEditSchema>;
@@ -81,8 +69,8 @@ export const reasonCodeSchema = object({
 });
 
 export const reasonSchema = object({
-  label: text(100).required(),
-  translations: object({ en: text(100).min(1), sv: text(100).min(1) }).default(undefined),
+  label: filledText(100).required(),
+  translations: object({ en: filledText(100), sv: filledText(100) }).default(undefined),
   requiresDates: boolean().required(),
   allowsPartDay: boolean().required(),
 });
