@@ -20,7 +20,7 @@ export function browserOn(...servers: string[]) {
       redirect: 'manual',
     });
     for (const cookie of response.headers.getSetCookie())
-      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
+      cookies.set(cookie.split('=')[0]!, cookie.split(';')[0]!);
     const page = await response.text();
     const next = response.headers.get('location');
     if (next && /^\/auth\/(authorize|sign-in)/.test(new URL(next, servers[0]).pathname)) {
