@@ -45,6 +45,8 @@ export function useForm<Values extends FormikValues, Intent = never>(
   const ask = useDialog();
   const [failed, setFailed] = useState<{ error: unknown; values: Values }>();
   const running = useRef<{ intent?: Intent; saved: Promise<boolean> }>(null);
+  // A reset counts at once, though `dirty` says so only after the next render.
+  const givenUp = useRef<Values>(null);
 
   const ownName = (field = ''): string => fieldNames?.[field] ?? field;
 
@@ -64,6 +66,7 @@ export function useForm<Values extends FormikValues, Intent = never>(
       const further = Object.entries(validate?.(values) ?? {}).filter(([, message]) => message);
       return Object.fromEntries([...faults, ...further]) as FormikErrors<Values>;
     },
+    onReset: (values) => void (givenUp.current = values),
     onSubmit: async (values, { resetForm }) => {
       try {
         await onSubmit(values, running.current?.intent);
@@ -95,7 +98,7 @@ export function useForm<Values extends FormikValues, Intent = never>(
     async mayClose() {
       // A save that is under way may yet fail, and then the text has to be there still.
       if (running.current) return running.current.saved;
-      if (!formik.dirty) return true;
+      if (!formik.dirty || givenUp.current === formik.values) return true;
       const confirmed = await ask({
         tone: 'danger',
         title: t('common.form.discardTitle'),

@@ -19,7 +19,7 @@ test('acceptance check 10: a trip from 08:00 to 17:30 shows 570 minutes', async 
   expect(screen.getByText('9 h 30 min')).toBeOnTheScreen();
   await press('Submit');
   expect(api.me.trips).toMatchObject([{ travelMinutes: 570, status: 'submitted', country: 'SE' }]);
-  expect(screen.getByRole('button', { name: /Malmö.*9 h 30 min.*Submitted/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Malmö/ })).toHaveTextContent(/9 h 30 min.*Submitted/);
 });
 
 test('a day trip stays one when its departure is moved, and waits for a connection', async () => {
