@@ -3,7 +3,7 @@ import { object, type InferType } from 'yup';
 import { addDays, type CalendarDate } from '../calendar/dates';
 import type { CompanySettings } from '../company/settings';
 import type { Words } from '../language';
-import { currenciesFor, currencyCode } from '../money/currencies';
+import { currencyCode } from '../money/currencies';
 import { centsOf, money, toMoney, type Money } from '../money/money';
 import { Refusal } from '../refusal';
 import { calendarDate, text, uuid } from '../values/schemas';
@@ -93,21 +93,15 @@ export function checkSums({ amount, vatAmount }: Pick<Expense, 'amount' | 'vatAm
   }
 }
 
-/** A category or currency that is no longer offered may stay on the expense that has it. */
+/** A category that is no longer offered may stay on the expense that has it. */
 function allowed(expense: Expense, context: ExpenseContext, before?: Expense): Expense {
-  const { currencyDefault, expenseCategories, today } = context;
+  const { expenseCategories, today } = context;
   checkSums(expense);
   // East of the company, it may be tomorrow already.
   if (expense.date > addDays(today, 1)) {
     throw refused('date_in_future', 'date', {
       en: 'The date cannot be in the future.',
       sv: 'Datumet kan inte ligga i framtiden.',
-    });
-  }
-  if (expense.currency !== before?.currency && !currenciesFor(currencyDefault).includes(expense.currency)) {
-    throw refused('unknown_currency', 'currency', {
-      en: `There is no currency ${expense.currency}.`,
-      sv: `Det finns ingen valuta ${expense.currency}.`,
     });
   }
   if (expense.category !== before?.category && !expenseCategories.includes(expense.category)) {

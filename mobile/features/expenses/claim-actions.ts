@@ -4,7 +4,6 @@ import {
   createExpense,
   createTrip,
   editExpense,
-  notFound,
   type Claim,
   type Expense,
   type ExpenseContext,
@@ -24,6 +23,7 @@ import {
   expenseEdit,
   expenseList,
   expenseSubmit,
+  imageGone,
   receiptUpload,
 } from './queued-expenses';
 import { tripCreate, tripEdit, tripList } from './queued-trips';
@@ -44,11 +44,15 @@ export function expenseContextOf({ employeeId, queries, now }: Account): Expense
   return { ...settings, employeeId, today: calendarOf(settings).dateOf(now()) };
 }
 
-function named<Record extends Claim>(list: ClaimList<Record>, account: Account, id: string): Record {
-  const record = list.find(account, id);
-  if (!record) throw notFound();
-  return record;
-}
+/** Nothing where the server has no such record: it is new, or was refused, discarded or deleted. */
+const created = <Record extends Claim>(
+  list: ClaimList<Record>,
+  account: Account,
+  id: string,
+): Record | undefined =>
+  account.queue.stuckOn(id).some((item) => account.queue.kindOf(item).creates)
+    ? undefined
+    : list.find(account, id);
 
 function planEdit(account: Account, expense: Expense, { fields, receipt }: ExpenseSaving): Action {
   const edit = receipt === null ? { ...fields, receiptImageId: null } : fields;
@@ -66,10 +70,8 @@ export async function saveExpense(account: Account, saving: ExpenseSaving): Prom
   const { queue, receipts, newId } = account;
   const { id = newId(), receipt, submit } = saving;
   const replacing = queue.stuckOn(id);
-  const isNew = saving.id === undefined || replacing.some(expenseCreate.matches);
-  const actions = [
-    isNew ? planCreate(account, id, saving) : planEdit(account, named(expenseList, account, id), saving),
-  ];
+  const expense = created(expenseList, account, id);
+  const actions = [expense ? planEdit(account, expense, saving) : planCreate(account, id, saving)];
 
   if (receipt && 'uri' in receipt) {
     const fileId = newId();
@@ -79,6 +81,9 @@ export async function saveExpense(account: Account, saving: ExpenseSaving): Prom
     actions.push(receiptUpload.of(id, { fileId }));
   } else if (receipt && awaitsUpload(receipt.fileId, replacing)) {
     actions.push(receiptUpload.of(id, receipt));
+  } else if (receipt && receipt.fileId !== expense?.receiptImageId) {
+    // Its upload was discarded while the form was open.
+    throw imageGone();
   }
   if (submit) actions.push(expenseSubmit.of(id, null));
   await queue.add(actions, { replacing });
@@ -86,10 +91,10 @@ export async function saveExpense(account: Account, saving: ExpenseSaving): Prom
 
 /** A draft that the server refused never existed there, so it is only discarded. */
 export async function dropDraft(account: Account, id: string): Promise<void> {
-  const replacing = account.queue.stuckOn(id);
-  checkDeletable(named(expenseList, account, id));
-  return account.queue.add(replacing.some(expenseCreate.matches) ? [] : [expenseDelete.of(id, null)], {
-    replacing,
+  const expense = created(expenseList, account, id);
+  if (expense) checkDeletable(expense);
+  return account.queue.add(expense ? [expenseDelete.of(id, null)] : [], {
+    replacing: account.queue.stuckOn(id),
   });
 }
 
@@ -99,8 +104,8 @@ export async function saveTrip(account: Account, fields: TripFields, savedId?: s
   const id = savedId ?? newId();
   const replacing = queue.stuckOn(id);
   const context = { employeeId, country: cachedSettings(queries).country, now: now() };
-  const isNew = savedId === undefined || replacing.some(tripCreate.matches);
-  if (isNew) createTrip({ ...fields, id }, context);
-  else correctTrip(named(tripList, account, id), fields, context);
-  return queue.add([(isNew ? tripCreate : tripEdit).of(id, fields)], { replacing });
+  const trip = created(tripList, account, id);
+  if (trip) correctTrip(trip, fields, context);
+  else createTrip({ ...fields, id }, context);
+  return queue.add([(trip ? tripEdit : tripCreate).of(id, fields)], { replacing });
 }

@@ -49,7 +49,7 @@ export const expenseEdit = defineAction<ExpenseEdit, Expense>({
   send: (api, { recordId, input, key }) => putExpense(api, recordId, input, key),
 });
 
-const imageGone = (): Refusal =>
+export const imageGone = (): Refusal =>
   new Refusal('receipt_missing', {
     en: 'The receipt image is no longer on this phone. Scan it again.',
     sv: 'Kvittobilden finns inte kvar på telefonen. Skanna kvittot igen.',

@@ -37,7 +37,7 @@ function ClaimCard({ claim, icon, title, figure, detail, onPress }: CardProps): 
     <Card onPress={onPress} style={styles.card}>
       <IconBadge name={icon} />
       <View style={styles.body}>
-        <Row spread>
+        <Row spread style={styles.top}>
           <Text variant="strong" numberOfLines={2} style={styles.words}>
             {title}
           </Text>
@@ -96,5 +96,6 @@ export function TripCard({ trip }: { trip: Shown<Trip> }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACE.md },
   body: { flex: 1, gap: SPACE.xs },
+  top: { alignItems: 'flex-start' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -1,7 +1,8 @@
 import { formatDate, type Instant, type Trip } from '@timecard/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { FieldRow, RowGroup } from '@/components';
+import { Card, FieldRow, Row, RowGroup, Text } from '@/components';
 import { tripList } from '@/features/expenses/queued-trips';
 import type { Shown } from '@/features/queue/item';
 import { useCalendar } from '@/features/settings/hooks';
@@ -22,15 +23,16 @@ function TripDetails({ trip }: { trip: Shown<Trip> }): ReactNode {
     `${formatDate(calendar.dateOf(instant), language)} ${calendar.timeOf(instant)}`;
   return (
     <>
+      <Card>
+        <Row spread>
+          <Text variant="title" style={styles.destination}>
+            {trip.destination}
+          </Text>
+          <ClaimChip claim={trip} />
+        </Row>
+      </Card>
       <TravelTime minutes={trip.travelMinutes} />
       <RowGroup>
-        <FieldRow
-          icon="location"
-          label={t('expenses.trip.destination')}
-          trailing={<ClaimChip claim={trip} />}
-        >
-          {trip.destination}
-        </FieldRow>
         <FieldRow icon="calendar" label={t('expenses.trip.departure')}>
           {written(trip.departAt)}
         </FieldRow>
@@ -63,3 +65,5 @@ export function TripScreen({ route }: RouteProps<'Trip'>): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ destination: { flexShrink: 1 } });

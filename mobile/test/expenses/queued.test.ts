@@ -91,6 +91,16 @@ test('discarding a refused upload never submits the expense without it', async (
   expect(filesIn('document')).toEqual([]);
 });
 
+test('a form that still shows a discarded receipt cannot submit without it', async () => {
+  const { account, id } = await startWithRefusedUpload();
+  const [upload] = account.queue.items.get();
+  await account.queue.discard(upload);
+  await expect(
+    saveExpense(account, { id, fields, receipt: upload.input, submit: true }),
+  ).rejects.toMatchObject({ code: 'receipt_missing' });
+  expect(account.queue.items.get()).toEqual([]);
+});
+
 test('deleting a draft takes its stuck steps and its image along', async () => {
   const { api, account, id } = await startWithRefusedUpload();
   await dropDraft(account, id);

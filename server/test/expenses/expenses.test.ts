@@ -31,7 +31,7 @@ test('a broken rule is refused by its field, in a new expense and in an edit', a
     [{ amount: '120.005' }, 'invalid_input'],
     [{ vatAmount: '120.01' }, 'vat_exceeds_amount'],
     [{ vatAmount: '-1' }, 'vat_negative'],
-    [{ currency: 'ABC' }, 'unknown_currency'],
+    [{ currency: 'ABC' }, 'invalid_input'],
     [{ category: 'yachts' }, 'unknown_category'],
     [{ date: '2026-02-30' }, 'invalid_input'],
     [{ date: '2026-09-16' }, 'date_in_future'],

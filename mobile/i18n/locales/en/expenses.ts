@@ -59,7 +59,7 @@ export const expenses = {
     advice: 'Lay the receipt flat, with all of it in view.',
     take: 'Take photo',
     choose: 'Choose a photo',
-    skip: 'No receipt',
+    skip: 'Skip photo',
     denied: 'The camera is not allowed',
     deniedDetail: 'Allow it in the settings, or choose a photo that you already have.',
     unavailable: 'The camera could not be started',

@@ -61,7 +61,7 @@ export const expenses: typeof english = {
     advice: 'Lägg kvittot plant, så att hela syns.',
     take: 'Ta foto',
     choose: 'Välj ett foto',
-    skip: 'Inget kvitto',
+    skip: 'Hoppa över',
     denied: 'Kameran är inte tillåten',
     deniedDetail: 'Tillåt den i inställningarna, eller välj ett foto som du redan har.',
     unavailable: 'Kameran kunde inte startas',

@@ -137,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
   // A touch's place is measured within the view that it lands on, which must be the area itself.
   untouched: { pointerEvents: 'none' },
   shade: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderColor: colors.scrim },
-  frame: { position: 'absolute', borderWidth: 2, borderColor: colors.tones.primary.ink },
+  frame: { position: 'absolute', borderWidth: 2, borderColor: colors.onHeader },
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,
