@@ -6,7 +6,7 @@ test("the browser's Back asks before it drops typed text, as often as it is pres
 }) => {
   await app.signIn();
   await app.openTab('Time');
-  await app.tap(/^Monday 14 September/);
+  await app.tap(/^Mon 14,/);
   await app.tap('Add entry');
   const address = page.url();
   const comment = page.getByRole('textbox', { name: 'Comment' });

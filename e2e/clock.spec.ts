@@ -19,7 +19,7 @@ test('acceptance check 1: clocking in shows a running timer and an open entry fo
   await expect.poll(() => entriesOf(employee)).toMatchObject([{ date: '2026-09-14', outAt: null }]);
   await app.expectAccessible();
   await app.openTab('Time');
-  await expect(app.button(/^Monday 14 September, Today, 08:0\d – now/)).toBeVisible();
+  await expect(app.button(/^Mon 14, 08:0\d – now/)).toBeVisible();
 
   await app.openTab('Home');
   await clock.set('2026-09-14T16:30:00+02:00');

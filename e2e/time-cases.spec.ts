@@ -11,7 +11,7 @@ test.describe('when the clocks go forward', () => {
 
   test('22:00–06:00 is 420 minutes, and a skipped time is refused', async ({ app, page, employee }) => {
     await app.signIn();
-    await startEntry(app, 'Saturday 28 March');
+    await startEntry(app, 'Sat 28');
     await fillIn(page, { Start: '22:00', End: '02:30' });
     await app.tap('Save');
     await expect(app.text('There was no 02:30 on 29 Mar: the clocks went forward past it.')).toBeVisible();
@@ -29,7 +29,7 @@ test.describe('when the clocks go back', () => {
 
   test('22:00–06:00 is 540 minutes, and a repeated time asks which', async ({ app, page, employee }) => {
     await app.signIn();
-    await startEntry(app, 'Saturday 24 October');
+    await startEntry(app, 'Sat 24');
     await fillIn(page, { Start: '22:00', End: '02:30' });
     await expect(app.text(/^02:30 came twice on 25 Oct/)).toBeVisible();
     await app.expectAccessible();
@@ -50,7 +50,7 @@ test.describe('when the clocks go back', () => {
   }) => {
     await addShift(employee, '2026-10-25T02:30:17+02:00', '2026-10-25T07:00:00+01:00');
     await app.signIn();
-    await openDay(app, 'Sunday 25 October');
+    await openDay(app, 'Sun 25');
     await app.tap(/^02:30–07:00/);
     await fillIn(page, { End: '06:00' });
     await save(app);
@@ -67,9 +67,9 @@ test.describe('in mid September', () => {
     await addShift(employee, '2026-09-15T19:00:00+02:00', '2026-09-15T23:00:00+02:00');
     await app.signIn();
     await app.openTab('Time');
-    await expect(dayCard(app, 'Monday 14 September')).toHaveAccessibleName(/Ends next day, 10 h 15 min$/);
-    await expect(dayCard(app, 'Tuesday 15 September')).toHaveAccessibleName(/19:00–23:00, 4 h$/);
-    await openDay(app, 'Tuesday 15 September');
+    await expect(dayCard(app, 'Mon 14')).toHaveAccessibleName(/Ends next day, 10 h 15 min$/);
+    await expect(dayCard(app, 'Tue 15')).toHaveAccessibleName(/19:00–23:00, 4 h$/);
+    await openDay(app, 'Tue 15');
     await expect(app.text(/^The shift from Mon 14 Sep ran until 07:15/)).toBeVisible();
   });
 
@@ -80,7 +80,7 @@ test.describe('in mid September', () => {
   }) => {
     await addShift(employee, '2026-09-14T08:00:00+02:00', '2026-09-14T16:00:00+02:00');
     await app.signIn();
-    await startEntry(app, 'Monday 14 September');
+    await startEntry(app, 'Mon 14');
     await fillIn(page, { Start: '15:00', End: '18:00' });
     await expect(app.text('This overlaps your entry 14 Sep 08:00–16:00.')).toBeVisible();
 
@@ -100,8 +100,8 @@ test.describe('in mid September', () => {
       await addShift(employee, '2026-09-14T07:00:00+02:00', '2026-09-14T17:00:00+03:00');
       await app.signIn();
       await app.openTab('Time');
-      await expect(dayCard(app, 'Monday 14 September')).toHaveAccessibleName(/07:00–16:00, 9 h$/);
-      await openDay(app, 'Monday 14 September');
+      await expect(dayCard(app, 'Mon 14')).toHaveAccessibleName(/07:00–16:00, 9 h$/);
+      await openDay(app, 'Mon 14');
       await app.tap(/^07:00–16:00/);
       await expect(app.text(/^Times are in Stockholm time/)).toBeVisible();
       await fillIn(page, { End: '16:30' });
@@ -118,8 +118,8 @@ test.describe('with weekly periods', () => {
     await app.signIn();
     await app.openTab('Time');
     await expect(app.text('Week 53, 28 Dec – 3 Jan')).toBeVisible();
-    await expect(dayCard(app, 'Sunday 3 January')).toBeAttached();
-    await startEntry(app, 'Thursday 31 December');
+    await expect(dayCard(app, 'Sun 3')).toBeAttached();
+    await startEntry(app, 'Thu 31');
     await save(app);
     await expectMinutes(employee, 480, '2026-12-28');
   });
@@ -135,7 +135,7 @@ test.describe('after a forgotten clock-out', () => {
   }) => {
     await addShift(employee, '2026-02-16T07:00:00+01:00', '2026-02-17T09:30:00+01:00');
     await app.signIn();
-    await openDay(app, 'Monday 16 February');
+    await openDay(app, 'Mon 16');
     await expect(app.button(/^07:00–09:30/)).toContainText('26 h 30 min');
     await expect(app.text('Is this shift right?')).toBeVisible();
     await app.tap('Correct it');

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { addShift, dayCard, expectMinutes, fillIn, openDay, periodOf, save } from './support/time';
 
-const MONDAY = 'Monday 14 September';
+const MONDAY = 'Mon 14';
 const WORKDAY = ['2026-09-14T08:00:00+02:00', '2026-09-14T16:00:00+02:00'];
 
 test.use({ now: '2026-09-14T18:00:00+02:00' });
@@ -130,7 +130,7 @@ test('offline, two periods open, entries are added, edited and deleted, and comp
   await app.restart();
   await app.openTab('Time');
   await app.tap('Previous period');
-  await expect(dayCard(app, 'Monday 31 August')).toHaveAccessibleName(/08:00–15:00, 7 h$/);
+  await expect(dayCard(app, 'Mon 31')).toHaveAccessibleName(/08:00–15:00, 7 h$/);
   await app.tap('Next period');
 
   await openDay(app, MONDAY);
@@ -173,14 +173,14 @@ for (const colorScheme of ['light', 'dark']) {
     await app.signIn();
     await app.openTab('Time');
     await expect(page.getByRole('img', { name: /^Chart/ })).toContainText('12 h');
-    await expect(dayCard(app, 'Wednesday 30 September')).toBeAttached();
+    await expect(dayCard(app, 'Wed 30')).toBeAttached();
     await app.expectAccessible();
     await app.tap('All periods');
     await expect(app.button(/^August 2026/)).toBeVisible();
     await app.expectAccessible();
     await app.tap('Close');
 
-    await openDay(app, 'Wednesday 9 September');
+    await openDay(app, 'Wed 9');
     await app.expectAccessible();
     await app.tap('Next day');
     await app.tap(/^21:00–07:15/);

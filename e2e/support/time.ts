@@ -4,8 +4,8 @@ import { expect } from '@playwright/test';
 export const addShift = (employee, inAt, outAt) =>
   employee.api.post('/clock', { inAt, outAt, source: 'app' });
 
-/** A day's card on the Time tab, such as `Monday 14 September`. */
-export const dayCard = (app, day) => app.button(new RegExp(`^${day},`));
+/** A day's card on the Time tab, such as `Mon 14`. */
+export const dayCard = (app, day) => app.button(new RegExp(`^${day}(,|$)`));
 
 export async function openDay(app, day) {
   await app.openTab('Time');
@@ -15,7 +15,7 @@ export async function openDay(app, day) {
 
 export async function fillIn(page, fields) {
   for (const [label, value] of Object.entries(fields))
-    await page.getByLabel(label, { exact: true }).fill(value);
+    await page.getByRole('textbox', { name: label, exact: true }).fill(value);
 }
 
 /** Saves the entry form, and waits for the screen behind it. */

@@ -21,7 +21,6 @@ import {
   joined,
   remarkText,
   signedDuration,
-  spokenDay,
   type Voice,
 } from './wording';
 
@@ -43,7 +42,7 @@ export interface DayView extends Day {
   tone: Tone | undefined;
   hasEntries: boolean;
   needsCheck: boolean;
-  /** All of the above as one sentence, for a screen reader. */
+  /** All of the above in the words and order shown, for screen readers and voice control. */
   label: string;
 }
 
@@ -114,11 +113,13 @@ export function dayViewOf(day: Day, sources: DaySources): DayView {
     return entries.length > 0 ? 'success' : hasContent ? 'neutral' : undefined;
   };
 
+  const weekday = capitalised(weekdayName(date, language).slice(0, 3));
+  const number = dayOfMonth(date);
   const said = lines.flatMap(({ text, marks }) => [text, marks]);
   return {
     ...day,
-    weekday: capitalised(weekdayName(date, language).slice(0, 3)),
-    number: dayOfMonth(date),
+    weekday,
+    number,
     isToday,
     lines,
     total,
@@ -126,9 +127,6 @@ export function dayViewOf(day: Day, sources: DaySources): DayView {
     tone: toneOf(),
     hasEntries: entries.length > 0,
     needsCheck: hasFailed || remarks.length > 0,
-    label: joined(
-      [spokenDay(date, language), isToday && t('common.today'), ...said, total, difference],
-      ', ',
-    ),
+    label: joined([`${weekday} ${number}`, ...said, total, difference, isToday && t('common.today')], ', '),
   };
 }

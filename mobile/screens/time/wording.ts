@@ -1,12 +1,9 @@
 import {
   capitalised,
-  dayOfMonth,
   daysBetween,
   formatDay,
   formatDuration,
   formatWeekday,
-  monthName,
-  weekdayName,
   type Calendar,
   type CalendarDate,
   type ClockEntry,
@@ -38,10 +35,6 @@ export const joined = (parts: readonly (string | false | null | undefined)[], se
 /** `Mon 14 Sep` */
 export const dayTitle = (date: CalendarDate, language: Language): string =>
   capitalised(formatWeekday(date, language));
-
-/** `Monday 14 September` */
-export const spokenDay = (date: CalendarDate, language: Language): string =>
-  `${capitalised(weekdayName(date, language))} ${dayOfMonth(date)} ${monthName(date, language)}`;
 
 export const signedDuration = (minutes: number): string =>
   `${minutes > 0 ? '+' : ''}${formatDuration(minutes)}`;

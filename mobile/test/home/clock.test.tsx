@@ -15,7 +15,7 @@ test('acceptance check 1: clocking in shows a running timer and an open entry fo
   expect(screen.getByRole('timer')).toHaveTextContent('0:01:05');
   expect(api.me.entries).toMatchObject([{ date: '2026-09-14', outAt: null }]);
   await press('Time', 'tab');
-  expect(screen.getByRole('button', { name: /^Monday 14 September, Today, 08:00 – now/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Mon 14, 08:00 – now/ })).toBeVisible();
 
   await press('Home', 'tab');
   await jumpTo('2026-09-14T16:30:00+02:00');

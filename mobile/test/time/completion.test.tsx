@@ -32,7 +32,7 @@ test('acceptance check 5: completing locks the report, and its days can no longe
   expect(api.writes).toMatchObject([{ body: { totalMinutes: 480 } }]);
   sees('Complete');
 
-  await openDay('Monday 14 September');
+  await openDay('Mon 14');
   expect(screen.getByRole('button', { name: 'Add entry' })).toBeDisabled();
   await press(/08:00–16:00/);
   sees('This day is locked');
@@ -106,13 +106,13 @@ test('a refused entry blocks completion until it is dealt with', async () => {
   const api = apiWith(EVENING);
   await openTimeTab();
   await goOffline(api);
-  await openDay('Monday 14 September');
+  await openDay('Mon 14');
   await press('Add entry');
   await press('Save');
   await press('Back');
   addShift(api, '09-14 09:00', '09-14 10:00');
   await goOnline(api);
-  expect(card('Monday 14 ')).toHaveAccessibleName(/08:00–16:00, Edited · Refused, 09:00–10:00, 1 h$/);
+  expect(card('Mon 14,')).toHaveAccessibleName(/08:00–16:00, Edited · Refused, 09:00–10:00, 1 h, Today$/);
 
   await press('Mark report complete');
   sees('An entry in this period was refused. Correct or discard it first.');

@@ -8,7 +8,7 @@ const EVENING = '2026-09-14T19:00:00+02:00';
 
 async function openMonday() {
   await openTimeTab();
-  await openDay('Monday 14 September');
+  await openDay('Mon 14');
 }
 
 test('a new entry starts from the last day worked, and a clash is named as times are chosen', async () => {
@@ -87,7 +87,7 @@ test('an entry cannot be moved into a locked period, or end in the future', asyn
 test('a time that a clock change skips is fine again once the date is another', async () => {
   const api = apiWith('2026-03-30T12:00:00+02:00');
   await openTimeTab();
-  await openDay('Sunday 29 March');
+  await openDay('Sun 29');
   await press('Add entry');
   await pickTime('Start', '02:30');
   sees(/There was no 02:30 on 29 Mar/);

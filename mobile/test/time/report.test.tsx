@@ -13,7 +13,9 @@ jest.mock('@/components/text', () => {
 
 const FRIDAY_EVENING = '2026-09-04T18:00:00+02:00';
 const dayNames = () =>
-  screen.queryAllByLabelText(/^\w+day \d+ \w+/).map((day) => day.props.accessibilityLabel.split(',')[0]);
+  screen
+    .queryAllByLabelText(/^[A-Z][a-z]{2} \d+(,|$)/)
+    .map((day) => day.props.accessibilityLabel.split(',')[0]);
 
 test('the summary sets worked against expected up to yesterday, and words tell the days apart', async () => {
   const api = apiWith(FRIDAY_EVENING, [
@@ -32,16 +34,16 @@ test('the summary sets worked against expected up to yesterday, and words tell t
   sees('3 Oct');
   sees('18 h 15 min of 32 h');
   expect(card('Chart')).toHaveAccessibleName(/3 days worked\. 1 met the target and 2 fell short\./);
-  expect(card('Tuesday 1 ')).toHaveAccessibleName(/21:00–07:15, Ends next day, 10 h 15 min, \+2 h 15 min$/);
-  expect(card('Wednesday 2 ')).toHaveAccessibleName(/19:00–23:00, Edited, 4 h, −4 h$/);
-  expect(card('Thursday 3 ')).toHaveAccessibleName(/No time or absence, −8 h$/);
-  expect(card('Saturday 5 ')).toHaveAccessibleName(/Weekend$/);
-  expect(card('Monday 7 ')).toHaveAccessibleName(/Founders day$/);
+  expect(card('Tue 1,')).toHaveAccessibleName(/21:00–07:15, Ends next day, 10 h 15 min, \+2 h 15 min$/);
+  expect(card('Wed 2,')).toHaveAccessibleName(/19:00–23:00, Edited, 4 h, −4 h$/);
+  expect(card('Thu 3,')).toHaveAccessibleName(/No time or absence, −8 h$/);
+  expect(card('Sat 5,')).toHaveAccessibleName(/Weekend$/);
+  expect(card('Mon 7,')).toHaveAccessibleName(/Founders day$/);
   expect(dayNames()).toHaveLength(30);
-  expect(dayNames()[0]).toBe('Friday 4 September');
+  expect(dayNames()[0]).toBe('Fri 4');
 
   await press('To check 1', 'radio');
-  expect(dayNames()).toEqual(['Thursday 3 September']);
+  expect(dayNames()).toEqual(['Thu 3']);
   await press('Absence', 'radio');
   sees('No absence in this period');
 });
@@ -50,7 +52,7 @@ test('without a schedule no target or difference is shown', async () => {
   apiWith(FRIDAY_EVENING, [['09-01 08:00', '09-01 16:00']]);
   await openTimeTab();
   expect(screen.queryByText(/Expected|Difference| of /)).toBeNull();
-  expect(card('Tuesday 1 ')).toHaveAccessibleName('Tuesday 1 September, 08:00–16:00, 8 h');
+  expect(card('Tue 1,')).toHaveAccessibleName('Tue 1, 08:00–16:00, 8 h');
 });
 
 test('an absence shows on each day it touches, clipped to its period, and lowers what is expected', async () => {
@@ -60,12 +62,12 @@ test('an absence shows on each day it touches, clipped to its period, and lowers
   api.seed('POST /absences', { reasonCode: 'child_care', ...times });
   await openTimeTab();
   await press('Absence', 'radio');
-  expect(dayNames()).toEqual(['Thursday 1 October']);
+  expect(dayNames()).toEqual(['Thu 1']);
 
   await press('Previous period');
-  expect(card('Wednesday 30 ')).toHaveAccessibleName(/September, Sick child, All day$/);
-  expect(card('Tuesday 29 ')).toHaveAccessibleName(/08:00–11:00, Sick child, 11:00–24:00, 3 h$/);
-  await openDay('Tuesday 29 September');
+  expect(card('Wed 30,')).toHaveAccessibleName(/Sick child, All day$/);
+  expect(card('Tue 29,')).toHaveAccessibleName(/08:00–11:00, Sick child, 11:00–24:00, 3 h$/);
+  await openDay('Tue 29');
   sees('11:00–24:00 · 5 h');
   await press(/Sick child/);
   sees('Absence request');
@@ -80,9 +82,9 @@ test('the current and the previous period open offline, and an earlier one asks 
   await goOffline(api);
   await restartApp();
   await press('Time', 'tab');
-  expect(card('Tuesday 1 September')).toHaveAccessibleName(/8 h 30 min/);
+  expect(card('Tue 1,')).toHaveAccessibleName(/8 h 30 min/);
   await press('Previous period');
-  expect(card('Monday 31 August')).toHaveAccessibleName(/7 h/);
+  expect(card('Mon 31,')).toHaveAccessibleName(/7 h/);
   await press('Previous period');
   sees('Connection needed');
   await press('Go to the current period');
@@ -96,7 +98,7 @@ test('the periods reach from the start of the employment to the current one', as
   expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
   await press('All periods');
   await press(/July 2026/);
-  expect(dayNames()).toEqual(['Friday 31 July', 'Thursday 30 July', 'Wednesday 29 July']);
+  expect(dayNames()).toEqual(['Fri 31', 'Thu 30', 'Wed 29']);
   expect(screen.getByRole('button', { name: 'Previous period' })).toBeDisabled();
 });
 
