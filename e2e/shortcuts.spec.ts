@@ -61,6 +61,12 @@ test('a shortcut dragged past a favourite falls back below it, and the arrows st
   await expectAt(page, 1, 'Absent now');
 });
 
+test('Scan receipt opens the scanner', async ({ app, page }) => {
+  await app.signIn();
+  await app.tap('Scan receipt');
+  await expect(page.getByRole('heading', { level: 1, name: 'Scan receipt' })).toBeVisible();
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 

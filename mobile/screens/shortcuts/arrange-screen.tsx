@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -14,6 +14,7 @@ import { CARD_SHADOW, PAGE_COLUMN, RADIUS, SPACE, themedStyles } from '@/theme';
 import { FavouriteStar } from './favourite-star';
 
 const HOLD_MS = 150;
+const NAME_WIDTH = 96;
 // Shorter moves scroll the list, or belong to the swipe that goes back.
 const DRAG_DISTANCE = 8;
 // Keyboards and screen readers use the arrows.
@@ -22,6 +23,7 @@ const POINTER_ONLY = { role: 'none', accessible: false, tabIndex: -1 } as const;
 export function ArrangeShortcutsScreen({ navigation }: RouteProps<'ArrangeShortcuts'>): ReactNode {
   const t = useT();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [stored, store] = useShortcuts();
   // A dropped row must stay where it fell while the order is being stored.
   const [unstored, setUnstored] = useState<Shortcut[]>();
@@ -81,7 +83,12 @@ export function ArrangeShortcutsScreen({ navigation }: RouteProps<'ArrangeShortc
               <Tappable {...POINTER_ONLY} onPressIn={drag} style={styles.handle}>
                 <Icon name="drag" color="muted" />
               </Tappable>
-              <Tappable {...POINTER_ONLY} delayLongPress={HOLD_MS} onLongPress={drag} style={styles.name}>
+              <Tappable
+                {...POINTER_ONLY}
+                delayLongPress={HOLD_MS}
+                onLongPress={drag}
+                style={[styles.name, { minWidth: NAME_WIDTH * fontScale }]}
+              >
                 <Text variant="label" selectable={false}>
                   {nameOf(item)}
                 </Text>
@@ -103,6 +110,8 @@ const useStyles = themedStyles((colors) => ({
   hint: { marginBottom: SPACE.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginVertical: SPACE.xs,
     borderRadius: RADIUS.card,

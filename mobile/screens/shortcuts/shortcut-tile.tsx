@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, IconBadge, Text, type IconName } from '@/components';
 import type { Shortcut, ShortcutKey } from '@/features/shortcuts/arrangement';
@@ -18,6 +18,9 @@ const SHORTCUT_ICONS: Record<ShortcutKey, IconName> = {
   profile: 'user',
 };
 
+// Grows with the text, so that large text gives one column instead of broken words.
+const MIN_WIDTH = 110;
+
 export interface TileProps {
   shortcut: Shortcut;
   label: string;
@@ -26,8 +29,9 @@ export interface TileProps {
 }
 
 export function ShortcutTile({ shortcut, label, ...presses }: TileProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { minWidth: MIN_WIDTH * fontScale }]}>
       <Card tone="primary" {...presses} style={styles.tile}>
         <IconBadge name={SHORTCUT_ICONS[shortcut.key]} size={36} solid />
         <Text variant="label">{label}</Text>
@@ -38,7 +42,7 @@ export function ShortcutTile({ shortcut, label, ...presses }: TileProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
   tile: { flexGrow: 1, padding: SPACE.md },
   star: { position: 'absolute', top: SPACE.xs, right: 2 },
 });
