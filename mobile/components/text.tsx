@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 
 import { TYPE, useTheme, type Colors, type Tone } from '@/theme';
@@ -18,7 +18,7 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text(props: Props): ReactNode {
+export const Text = memo(function Text(props: Props): ReactNode {
   const { variant = 'body', color = 'text', centered, numeric, level, style, ...rest } = props;
   const { colors } = useTheme();
   return (
@@ -35,7 +35,7 @@ export function Text(props: Props): ReactNode {
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({

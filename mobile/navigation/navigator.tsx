@@ -10,7 +10,7 @@ import { forgetAddress, LINKING } from './linking';
 import { RestingTab } from './resting-tab';
 import type { PageParams, StackParams, TabParams } from './routes';
 import { PAGES, TABS } from './screens';
-import { TAB_ICONS, TabBar } from './tab-bar';
+import { TabBar } from './tab-bar';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -25,9 +25,9 @@ function Tabs(): ReactNode {
       screenLayout={({ route, children }) => <RestingTab routeKey={route.key}>{children}</RestingTab>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {(Object.keys(TAB_ICONS) as (keyof TabParams)[]).map(
-        (name) => TABS[name] && <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />,
-      )}
+      {(Object.keys(TABS) as (keyof TabParams)[]).map((name) => (
+        <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />
+      ))}
     </Tab.Navigator>
   );
 }
@@ -49,7 +49,7 @@ export function Navigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
-          <Stack.Screen key={name} name={name} getComponent={PAGES[name]!.load as Load} />
+          <Stack.Screen key={name} name={name} getComponent={PAGES[name].load as Load} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

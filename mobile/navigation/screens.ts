@@ -35,7 +35,7 @@ interface Destination<Name extends keyof (PageParams & TabParams)> {
   load: () => ComponentType<RouteProps<Name>>;
 }
 
-export const TABS: { [Name in keyof TabParams]?: Destination<Name> } = {
+export const TABS: { [Name in keyof TabParams]: Destination<Name> } = {
   Home: { path: '', load: () => HomeScreen },
   Time: { path: 'time', load: () => TimeScreen },
   Absence: { path: 'absence', load: () => AbsenceScreen },
@@ -43,7 +43,7 @@ export const TABS: { [Name in keyof TabParams]?: Destination<Name> } = {
   Profile: { path: 'profile', load: () => ProfileScreen },
 };
 
-export const PAGES: { [Name in keyof PageParams]?: Destination<Name> } = {
+export const PAGES: { [Name in keyof PageParams]: Destination<Name> } = {
   Settings: { path: 'settings', load: () => SettingsScreen },
   Unsent: { path: 'unsent', load: () => UnsentScreen },
   Day: { path: 'time/day/:date', load: () => DayScreen },

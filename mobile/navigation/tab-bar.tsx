@@ -10,8 +10,7 @@ import { PAGE_COLUMN, RADIUS, TAB_BAR_HEIGHT, themedStyles } from '@/theme';
 
 import type { TabParams } from './routes';
 
-/** In the order shown. */
-export const TAB_ICONS: Record<keyof TabParams, IconName> = {
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home',
   Time: 'clock',
   Absence: 'absence',

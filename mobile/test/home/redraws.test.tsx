@@ -6,7 +6,7 @@ import { openApp, pass, startApi } from '../support/app';
 
 jest.mock('@/components/text', () => {
   const actual = jest.requireActual('@/components/text');
-  return { ...actual, Text: jest.fn(actual.Text) };
+  return { ...actual, Text: jest.fn(actual.Text.type) };
 });
 
 test('the running timer redraws only itself', async () => {
