@@ -30,8 +30,7 @@ const UNUSED_PERMISSIONS = [
 
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?\/?$/;
 
-function setting(name: string, form: RegExp, example: string): string | undefined {
-  const value = process.env[name];
+function setting(name: string, value: string | undefined, form: RegExp, example: string): string | undefined {
   if (!value || form.test(value)) return value || undefined;
   throw new Error(`${name} must look like ${example}, not "${value}".`);
 }
@@ -39,12 +38,17 @@ function setting(name: string, form: RegExp, example: string): string | undefine
 export default function appConfig(): ExpoConfig {
   const server = setting(
     'EXPO_PUBLIC_SERVER_URL',
+    process.env.EXPO_PUBLIC_SERVER_URL,
     new RegExp(`^https://[^/\\s]+/?$|${LOOPBACK.source}`),
     'https://time.example.com',
   );
   const bundleId =
-    setting('TIMECARD_BUNDLE_ID', /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'com.example.timecard') ??
-    'com.example.timecard';
+    setting(
+      'TIMECARD_BUNDLE_ID',
+      process.env.TIMECARD_BUNDLE_ID,
+      /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i,
+      'com.example.timecard',
+    ) ?? 'com.example.timecard';
 
   return {
     name: 'Timecard',

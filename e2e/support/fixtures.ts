@@ -13,6 +13,7 @@ export const test = base.extend({
   periodLength: ['month', { option: true }],
 
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);
