@@ -145,14 +145,9 @@ export function DayList({ report }: { report: Report }): ReactNode {
   );
 }
 
-// A browser lays a tab out anew each time it is shown, and can then skip the weeks that are out of view.
-const SKIPPED_OUT_OF_VIEW: object | null =
-  process.env.EXPO_OS === 'web' ? { contentVisibility: 'auto', containIntrinsicSize: 'auto 420px' } : null;
-
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm, marginTop: -SPACE.xs },
-  // The padding leaves room for a card's focus ring.
-  week: { gap: 6, padding: SPACE.xs, margin: -SPACE.xs, marginBottom: SPACE.xs, ...SKIPPED_OUT_OF_VIEW },
+  week: { gap: 6, marginBottom: SPACE.sm },
   heading: { paddingHorizontal: SPACE.xs },
   range: { fontWeight: '400' },
   toCome: { marginTop: SPACE.sm, paddingHorizontal: SPACE.xs },
