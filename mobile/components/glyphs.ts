@@ -24,7 +24,6 @@ export { default as clockIn } from 'react-native-remix-icon/src/icons/LoginCircl
 export { default as clockOut } from 'react-native-remix-icon/src/icons/LogoutCircleRLine';
 export { default as close } from 'react-native-remix-icon/src/icons/CloseLine';
 export { default as comment } from 'react-native-remix-icon/src/icons/Chat1Line';
-export { default as crop } from 'react-native-remix-icon/src/icons/CropLine';
 export { default as bin } from 'react-native-remix-icon/src/icons/DeleteBinLine';
 export { default as download } from 'react-native-remix-icon/src/icons/Download2Line';
 export { default as drag } from 'react-native-remix-icon/src/icons/Draggable';
@@ -38,7 +37,6 @@ export { default as idCard } from 'react-native-remix-icon/src/icons/IdCardLine'
 export { default as image } from 'react-native-remix-icon/src/icons/ImageLine';
 export { default as inbox } from 'react-native-remix-icon/src/icons/InboxLine';
 export { default as info } from 'react-native-remix-icon/src/icons/InformationLine';
-export { default as language } from 'react-native-remix-icon/src/icons/Translate2';
 export { default as location } from 'react-native-remix-icon/src/icons/MapPinLine';
 export { default as lock } from 'react-native-remix-icon/src/icons/LockLine';
 export { default as mail } from 'react-native-remix-icon/src/icons/MailLine';
@@ -63,7 +61,6 @@ export { default as store } from 'react-native-remix-icon/src/icons/Store2Line';
 export { default as sun } from 'react-native-remix-icon/src/icons/SunLine';
 export { default as tag } from 'react-native-remix-icon/src/icons/PriceTag3Line';
 export { default as team } from 'react-native-remix-icon/src/icons/TeamLine';
-export { default as theme } from 'react-native-remix-icon/src/icons/ContrastLine';
 export { default as thermometer } from 'react-native-remix-icon/src/icons/TempHotLine';
 export { default as trip } from 'react-native-remix-icon/src/icons/TrainLine';
 export { default as undo } from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
