@@ -4,7 +4,7 @@ export { useDialog, useFailureDialog } from './dialog';
 export { FilterPills } from './filter-pills';
 export { FieldRow } from './form/field-row';
 export { FormScreen, FormSheet } from './form/form';
-export { ChoiceField, DateField, SwitchField, TimeField, WhenRow } from './form/picker-fields';
+export { ChoiceField, DateField, SwitchField } from './form/picker-fields';
 export { TextField } from './form/text-field';
 export { TypedTimeField } from './form/typed-time-field';
 export { useForm, type FormHandle } from './form/use-form';

@@ -132,37 +132,35 @@ export function ClearButton({ label, onPress }: { label: string; onPress: () => 
   );
 }
 
-interface WhenFieldProps extends FieldProps, Pick<WhenProps, 'placeholder' | 'suggested'> {
+interface DateFieldProps extends FieldProps, DateLimits, Pick<WhenProps, 'placeholder' | 'suggested'> {
   /** Offers to empty it again. */
   optional?: boolean;
 }
 
-function WhenField(props: WhenFieldProps & DateLimits & Pick<WhenProps, 'mode'>): ReactNode {
-  const { name, hint, optional, ...row } = props;
+/** Holds `YYYY-MM-DD`, or an empty string. */
+export function DateField(props: DateFieldProps): ReactNode {
+  const { name, hint, optional, icon = 'calendar', ...row } = props;
   const { value, setValue, touch, error, anchor } = useFormField<string>(name);
   const onChange = (next: string): void => {
     setValue(next);
     touch();
   };
   return (
-    <FieldFrame ref={anchor} error={error} hint={hint} icon={row.icon}>
-      <WhenRow {...row} value={value} onChange={onChange} invalid={error !== undefined} />
+    <FieldFrame ref={anchor} error={error} hint={hint} icon={icon}>
+      <WhenRow
+        {...row}
+        mode="date"
+        icon={icon}
+        value={value}
+        onChange={onChange}
+        invalid={error !== undefined}
+      />
       {optional && value !== '' && !row.disabled && (
         <ClearButton label={row.label} onPress={() => setValue('')} />
       )}
     </FieldFrame>
   );
 }
-
-/** Holds `YYYY-MM-DD`, or an empty string. */
-export const DateField = (props: WhenFieldProps & DateLimits): ReactNode => (
-  <WhenField icon="calendar" {...props} mode="date" />
-);
-
-/** Holds `HH:mm`, or an empty string. */
-export const TimeField = (props: WhenFieldProps): ReactNode => (
-  <WhenField icon="clock" {...props} mode="time" />
-);
 
 const styles = StyleSheet.create({
   clear: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginLeft: SPACE.xs },

@@ -19,7 +19,6 @@ export const common = {
   failureAdvice: 'Something went wrong. Try again in a moment.',
   form: {
     choose: 'Choose',
-    none: 'None',
     clear: 'Clear {{label}}',
     dateOf: '{{label}} date',
     timeOf: '{{label}} time',

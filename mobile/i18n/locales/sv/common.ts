@@ -21,7 +21,6 @@ export const common: typeof english = {
   failureAdvice: 'Något gick fel. Försök igen om en stund.',
   form: {
     choose: 'Välj',
-    none: 'Inget',
     clear: 'Rensa {{label}}',
     dateOf: '{{label}}, datum',
     timeOf: '{{label}}, tid',
