@@ -23,7 +23,13 @@ export function AccountProvider({ account, children }: { account: Account; child
     const stops = [
       watchConnection((connected) => {
         onlineManager.setOnline(connected);
-        if (connected) void account.sendNow();
+        if (!connected) return;
+        void account.sendNow();
+        // After a start without a signal, react-query never heard of the break that has now ended.
+        void account.queries.refetchQueries(
+          { type: 'active', predicate: ({ state }) => state.status === 'error' },
+          { cancelRefetch: false },
+        );
       }),
       watchForeground((inFront) => {
         focusManager.setFocused(inFront);

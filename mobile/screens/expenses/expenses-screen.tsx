@@ -61,7 +61,6 @@ export function ExpensesScreen({ navigation }: RouteProps<'Expenses'>): ReactNod
           tone="neutral"
           icon={needsConnection(error) ? 'offline' : 'alert'}
           title={t(needsConnection(error) ? 'expenses.partOffline' : 'expenses.partFailed')}
-          message={t('expenses.partDetail')}
           actions={[{ label: t('common.tryAgain'), onPress: () => void refetch() }]}
         />
       ) : null}

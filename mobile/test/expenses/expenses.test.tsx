@@ -122,6 +122,18 @@ test('an expense made offline keeps its image through a restart', async () => {
   expect(api.me.expenses).toMatchObject([{ status: 'submitted', receiptImageId: expect.any(String) }]);
 });
 
+test('a list that could not be read at the start is read when the signal comes', async () => {
+  const api = startApi();
+  api.seed('POST /expenses', LUNCH);
+  await openApp();
+  api.failNetwork();
+  await restartApp();
+  await openList();
+  expect(screen.getByText('Connection needed')).toBeOnTheScreen();
+  await goOnline(api);
+  expect(screen.getByText('Café Öst')).toBeOnTheScreen();
+});
+
 test('a refused expense shows why, and its correction takes the same image along', async () => {
   const api = startApi();
   await openApp();

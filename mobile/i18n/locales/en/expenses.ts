@@ -9,7 +9,6 @@ export const expenses = {
   emptyDetail: 'Scan a receipt or register a trip, and follow it here until it is paid.',
   partOffline: 'Connection needed for the latest list',
   partFailed: 'The latest list could not be loaded',
-  partDetail: 'This is what the phone has. You can still add expenses and trips.',
   gone: 'This no longer exists',
   goneDetail: 'It may have been deleted on another device.',
   status: {

@@ -11,7 +11,6 @@ export const expenses: typeof english = {
   emptyDetail: 'Skanna ett kvitto eller registrera en resa, och följ det här fram till utbetalningen.',
   partOffline: 'Anslutning krävs för den senaste listan',
   partFailed: 'Den senaste listan kunde inte hämtas',
-  partDetail: 'Det här är vad telefonen har. Du kan fortfarande lägga till utlägg och resor.',
   gone: 'Det här finns inte längre',
   goneDetail: 'Det kan ha tagits bort på en annan enhet.',
   status: {
@@ -103,7 +102,7 @@ export const expenses: typeof english = {
     create: 'Nytt utlägg',
     edit: 'Ändrat utlägg',
     receipt: 'Kvittobild',
-    submit: 'Inskickning av utlägg',
+    submit: 'Skicka in utlägg',
     delete: 'Borttaget utkast till utlägg',
     tripCreate: 'Ny resa',
     tripEdit: 'Rättad resa',
