@@ -24,10 +24,12 @@ export interface ClockEntry {
 
 export type EntryValues = Pick<ClockEntry, 'inAt' | 'outAt' | 'comment'>;
 
+export const AUTHORS = ['employee', 'hr'] as const;
+
 /** One line of an entry's history. */
 export interface EntryChange {
   kind: 'in' | 'out' | 'add' | 'edit' | 'delete';
-  by: 'employee' | 'hr';
+  by: (typeof AUTHORS)[number];
   /** When the server received it. */
   at: Instant;
   before: EntryValues | null;

@@ -1,6 +1,5 @@
 import { addDays, isWithin, type CalendarDate, type DateRange } from '../calendar/dates';
 import { hoursOf } from '../calendar/instants';
-import { totalMinutesOf } from '../clock/entry';
 import { daysOf, type DayContext, type TimeRecords } from './days';
 import type { PeriodDetail, PeriodState, TimePeriod } from './period';
 
@@ -42,7 +41,8 @@ export function periodDetailOf(
   const days = daysOf(range, { entries, absences: records.absences }, context);
   const counted = new Set(days.flatMap((day) => day.absences.map((part) => part.absenceId)));
   const absences = records.absences.filter((absence) => counted.has(absence.id));
-  return { ...timePeriodOf(range, state, totalMinutesOf(entries), context), entries, absences, days };
+  const totalMinutes = days.reduce((total, day) => total + day.workedMinutes, 0);
+  return { ...timePeriodOf(range, state, totalMinutes, context), entries, absences, days };
 }
 
 /** Whether HR is waiting for this report. */

@@ -9,6 +9,7 @@ import { authorOf } from '../http/author';
 import { idParams as params } from '../http/input';
 import { pageQuery } from '../http/paging';
 import type { Routes } from '../http/routes';
+import { pageWith } from '../http/shapes';
 import type { Author, SoleWrite } from '../writes/write';
 import {
   changeAbsence,
@@ -18,6 +19,7 @@ import {
   takeBackAbsence,
 } from './actions';
 import { absencePage, withoutMarks } from './queries';
+import { ABSENCE } from './shapes';
 import type { MarkedAbsence } from './tables';
 
 export const absenceRoutes: Routes = (api, { db, read, writer }) => {
@@ -28,7 +30,13 @@ export const absenceRoutes: Routes = (api, { db, read, writer }) => {
 
   api.get(
     '/absences',
-    { schema: { summary: 'Absence requests, latest start first', querystring: pageQuery } },
+    {
+      schema: {
+        summary: 'Absence requests, latest start first',
+        querystring: pageQuery,
+        response: { 200: pageWith(ABSENCE) },
+      },
+    },
     (request) => absencePage(db, read, request.account.employee.id, request.query),
   );
 
@@ -38,6 +46,7 @@ export const absenceRoutes: Routes = (api, { db, read, writer }) => {
       schema: {
         summary: 'Request an absence; with only a reason, from now and with no end',
         body: newAbsenceSchema,
+        response: { 200: ABSENCE },
       },
     },
     (request) => answer(authorOf(request), (write) => requestAbsence(write, request.body)),
@@ -50,6 +59,7 @@ export const absenceRoutes: Routes = (api, { db, read, writer }) => {
         summary: 'Edit a draft or pending request, or submit a draft',
         params,
         body: absenceEditSchema,
+        response: { 200: ABSENCE },
       },
     },
     (request) => answer(authorOf(request), (write) => changeAbsence(write, request.params.id, request.body)),
@@ -57,20 +67,27 @@ export const absenceRoutes: Routes = (api, { db, read, writer }) => {
 
   api.post(
     '/absences/:id/withdraw',
-    { schema: { summary: 'Withdraw a draft or pending request', params } },
+    { schema: { summary: 'Withdraw a draft or pending request', params, response: { 200: ABSENCE } } },
     (request) => answer(authorOf(request), (write) => takeBackAbsence(write, request.params.id)),
   );
 
   api.post(
     '/absences/:id/return',
-    { schema: { summary: 'Fill the end of an open absence', params, body: absenceReturnSchema } },
+    {
+      schema: {
+        summary: 'Fill the end of an open absence',
+        params,
+        body: absenceReturnSchema,
+        response: { 200: ABSENCE },
+      },
+    },
     (request) =>
       answer(authorOf(request), (write) => returnFromAbsence(write, request.params.id, request.body.toAt)),
   );
 
   api.post(
     '/absences/:id/seen',
-    { schema: { summary: "Note that HR's decision was read", params } },
+    { schema: { summary: "Note that HR's decision was read", params, response: { 200: ABSENCE } } },
     (request) => answer(authorOf(request), (write) => markDecisionSeen(write, request.params.id)),
   );
 };

@@ -4,7 +4,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type Provider from 'oidc-provider';
 
 import type { Api, Routes } from '../http/routes';
+import { listOf, objectOf, TEXT } from '../http/shapes';
 import { servePages } from './pages/serving';
+import { PROVIDER_ROUTES } from './provider-routes';
 import { answerSignInForm } from './sign-in-form';
 import {
   AUTHORIZATION_PATH,
@@ -30,14 +32,12 @@ export function decoratePublicUrl(app: FastifyInstance, { publicUrl }: SiteOptio
   );
 }
 
-const PROVIDER_ROUTES = [
-  ['GET', AUTHORIZATION_PATH, 'Start a sign-in: OAuth authorization code with PKCE'],
-  ['GET', `${AUTHORIZATION_PATH}/:uid`],
-  ['POST', '/auth/token', 'Exchange a code or a refresh token for tokens (an OAuth form)'],
-  ['POST', '/auth/revoke', 'Sign out by revoking a refresh token (an OAuth form)'],
-  ['GET', '/auth/jwks'],
-  ['GET', '/.well-known/openid-configuration'],
-] as const;
+const CONFIG = objectOf({
+  clientId: TEXT,
+  authorizationEndpoint: TEXT,
+  redirectUris: listOf(TEXT),
+  scopes: listOf(TEXT),
+});
 
 export const signInRoutes =
   (site: SiteOptions): Routes =>
@@ -59,12 +59,16 @@ export const signInRoutes =
       raw.headers['x-forwarded-host'] = protocol === 'https:' ? host : raw.headers.host;
     });
 
-    api.get('/auth/config', { schema: { summary: 'What the app needs to start a sign-in' } }, () => ({
-      clientId: CLIENT_ID,
-      authorizationEndpoint: api.publicUrl() + AUTHORIZATION_PATH,
-      redirectUris: redirectUrisOf(api.publicUrl(), site),
-      scopes: SCOPES,
-    }));
+    api.get(
+      '/auth/config',
+      { schema: { summary: 'What the app needs to start a sign-in', response: { 200: CONFIG } } },
+      () => ({
+        clientId: CLIENT_ID,
+        authorizationEndpoint: api.publicUrl() + AUTHORIZATION_PATH,
+        redirectUris: redirectUrisOf(api.publicUrl(), site),
+        scopes: SCOPES,
+      }),
+    );
 
     async function handOver(request: FastifyRequest, reply: FastifyReply): Promise<void> {
       const answer = (await provider()).callback();
@@ -76,9 +80,7 @@ export const signInRoutes =
       // oidc-provider reads the body itself.
       scope.removeAllContentTypeParsers();
       scope.addContentTypeParser('*', (_request, _body, done) => done(null));
-      for (const [method, url, summary] of PROVIDER_ROUTES) {
-        scope.route({ method, url, schema: { summary }, handler: handOver });
-      }
+      for (const route of PROVIDER_ROUTES) scope.route({ ...route, handler: handOver });
     });
 
     await api.register(async (scope) => {

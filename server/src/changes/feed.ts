@@ -10,7 +10,7 @@ export interface Change extends Omit<Selectable<ChangeTables['changes']>, 'id' |
 }
 
 /** Its cursor is never null: it is where to go on from, now or later. */
-interface FeedPage extends Page<Change> {
+export interface FeedPage extends Page<Change> {
   nextCursor: string;
   hasMore: boolean;
 }

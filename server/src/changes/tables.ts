@@ -1,10 +1,11 @@
 import type { EntryChange, Instant } from '@timecard/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
+export type ChangeType = 'entry' | 'period' | 'absence' | 'expense' | 'trip' | 'profile' | 'deletionRequest';
+
 /** What a write tells the HR system. */
 export interface Announcement {
-  /** The kind of record, such as `entry`, `period` or `absence`. */
-  type: string;
+  type: ChangeType;
   /** What happened to it, such as `completed`. */
   action: string;
   recordId: string;

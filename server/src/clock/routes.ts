@@ -8,6 +8,7 @@ import { wholeList } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { closeEntryFor, correctEntry, deleteEntry, recordClockAction } from './actions';
 import { historyOf } from './queries';
+import { ENTRY, HISTORY } from './shapes';
 
 export const clockRoutes: Routes = (api, { writer, read }) => {
   api.post(
@@ -16,6 +17,7 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
       schema: {
         summary: 'Clock in (inAt), clock out (outAt) or add a whole entry (both)',
         body: clockActionSchema,
+        response: { 200: ENTRY },
       },
     },
     (request) =>
@@ -26,20 +28,22 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
 
   api.put(
     '/clock/:id',
-    { schema: { summary: 'Edit an entry', params: idParams, body: entryEditSchema } },
+    {
+      schema: { summary: 'Edit an entry', params: idParams, body: entryEditSchema, response: { 200: ENTRY } },
+    },
     (request) =>
       writer.grouped(authorOf(request), (write) => correctEntry(write, request.params.id, request.body)),
   );
 
   api.delete(
     '/clock/:id',
-    { schema: { summary: 'Delete an entry; its history stays', params: idParams } },
+    { schema: { summary: 'Delete an entry; its history stays', params: idParams, response: { 200: ENTRY } } },
     (request) => writer.alone(authorOf(request), (write) => deleteEntry(write, request.params.id)),
   );
 
   api.get(
     '/clock/:id/history',
-    { schema: { summary: "An entry's changes, oldest first", params: idParams } },
+    { schema: { summary: "An entry's changes, oldest first", params: idParams, response: { 200: HISTORY } } },
     ({ account, params }) => historyOf(read, account.employee.id, params.id).then(wholeList),
   );
 };
@@ -52,6 +56,7 @@ export const hrClockRoutes: Routes = (api, { db, writer, read }) => {
         summary: "Close someone's open entry",
         params: employeeParams,
         body: object({ outAt: instant().required() }),
+        response: { 200: ENTRY },
       },
     },
     async (request) => {
@@ -66,6 +71,7 @@ export const hrClockRoutes: Routes = (api, { db, writer, read }) => {
       schema: {
         summary: "The changes to someone's entry, oldest first",
         params: employeeParams.concat(idParams),
+        response: { 200: HISTORY },
       },
     },
     async ({ company, params }) =>

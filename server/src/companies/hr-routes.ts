@@ -5,6 +5,7 @@ import { hrAuthorOf } from '../http/author';
 import { wholeList } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { reasonCodeSchema, reasonSchema, settingsEditSchema } from './schemas';
+import { COMPANY_SETTINGS, HOLIDAYS, SCHEDULES } from './shapes';
 import { employeeParams, findEmployee } from './staff';
 import {
   changeSettings,
@@ -18,13 +19,21 @@ import {
 export const hrSettingsRoutes: Routes = (api, { db }) => {
   api.get(
     '/settings',
-    { schema: { summary: "The company's settings and absence reasons" } },
+    {
+      schema: { summary: "The company's settings and absence reasons", response: { 200: COMPANY_SETTINGS } },
+    },
     ({ company }) => company.settings,
   );
 
   api.patch(
     '/settings',
-    { schema: { summary: 'Change settings; those left out stay', body: settingsEditSchema } },
+    {
+      schema: {
+        summary: 'Change settings; those left out stay',
+        body: settingsEditSchema,
+        response: { 200: COMPANY_SETTINGS },
+      },
+    },
     async ({ company, body }) => (await changeSettings(db, company.id, body)).settings,
   );
 
@@ -35,6 +44,7 @@ export const hrSettingsRoutes: Routes = (api, { db }) => {
         summary: 'Add, change or bring back an absence reason',
         params: reasonCodeSchema,
         body: reasonSchema,
+        response: { 200: COMPANY_SETTINGS },
       },
     },
     async ({ company, params, body }) => (await setReason(db, company.id, { ...params, ...body })).settings,
@@ -42,7 +52,13 @@ export const hrSettingsRoutes: Routes = (api, { db }) => {
 
   api.post(
     '/absence-reasons/:code/retire',
-    { schema: { summary: 'Stop offering an absence reason', params: reasonCodeSchema } },
+    {
+      schema: {
+        summary: 'Stop offering an absence reason',
+        params: reasonCodeSchema,
+        response: { 200: COMPANY_SETTINGS },
+      },
+    },
     async ({ company, params }) => (await retireReason(db, company.id, params.code)).settings,
   );
 };
@@ -50,18 +66,29 @@ export const hrSettingsRoutes: Routes = (api, { db }) => {
 export const hrHolidayRoutes: Routes = (api, { db }) => {
   const params = holidaySchema.pick(['date']);
 
-  api.get('/holidays', { schema: { summary: 'Public holidays' } }, ({ company }) =>
-    wholeList(company.holidays),
+  api.get(
+    '/holidays',
+    { schema: { summary: 'Public holidays', response: { 200: HOLIDAYS } } },
+    ({ company }) => wholeList(company.holidays),
   );
 
   api.put(
     '/holidays/:date',
-    { schema: { summary: 'Make a day a holiday', params, body: holidaySchema.pick(['name']) } },
+    {
+      schema: {
+        summary: 'Make a day a holiday',
+        params,
+        body: holidaySchema.pick(['name']),
+        response: { 200: HOLIDAYS },
+      },
+    },
     (request) => setHoliday(db, request.company.id, request.params.date, request.body.name).then(wholeList),
   );
 
-  api.delete('/holidays/:date', { schema: { summary: 'Remove a holiday', params } }, (request) =>
-    setHoliday(db, request.company.id, request.params.date).then(wholeList),
+  api.delete(
+    '/holidays/:date',
+    { schema: { summary: 'Remove a holiday', params, response: { 200: HOLIDAYS } } },
+    (request) => setHoliday(db, request.company.id, request.params.date).then(wholeList),
   );
 };
 
@@ -82,8 +109,10 @@ export const hrScheduleRoutes: Routes = (api, { db, writer }) => {
     );
   }
 
-  api.get('/schedules', { schema: { summary: "The company's default schedules" } }, ({ company }) =>
-    wholeList(company.schedules),
+  api.get(
+    '/schedules',
+    { schema: { summary: "The company's default schedules", response: { 200: SCHEDULES } } },
+    ({ company }) => wholeList(company.schedules),
   );
 
   api.put(
@@ -93,32 +122,48 @@ export const hrScheduleRoutes: Routes = (api, { db, writer }) => {
         summary: 'Set the default minutes for each weekday, Monday first, from a date',
         params,
         body,
+        response: { 200: SCHEDULES },
       },
     },
     (request) =>
       setCompanySchedule(db, request.company.id, request.params.from, request.body.minutes).then(wholeList),
   );
 
-  api.delete('/schedules/:from', { schema: { summary: 'Remove a default schedule', params } }, (request) =>
-    setCompanySchedule(db, request.company.id, request.params.from).then(wholeList),
+  api.delete(
+    '/schedules/:from',
+    { schema: { summary: 'Remove a default schedule', params, response: { 200: SCHEDULES } } },
+    (request) => setCompanySchedule(db, request.company.id, request.params.from).then(wholeList),
   );
 
   api.get(
     '/employees/:employee/schedules',
-    { schema: { summary: "Someone's own schedules", params: employeeParams } },
+    { schema: { summary: "Someone's own schedules", params: employeeParams, response: { 200: SCHEDULES } } },
     async (request) =>
       wholeList((await findEmployee(db, request.company, request.params.employee)).schedules),
   );
 
   api.put(
     '/employees/:employee/schedules/:from',
-    { schema: { summary: "Set someone's own schedule from a date", params: ownParams, body } },
+    {
+      schema: {
+        summary: "Set someone's own schedule from a date",
+        params: ownParams,
+        body,
+        response: { 200: SCHEDULES },
+      },
+    },
     (request) => setOwn(request, request.params.employee, request.params.from, request.body.minutes),
   );
 
   api.delete(
     '/employees/:employee/schedules/:from',
-    { schema: { summary: "Remove one of someone's own schedules", params: ownParams } },
+    {
+      schema: {
+        summary: "Remove one of someone's own schedules",
+        params: ownParams,
+        response: { 200: SCHEDULES },
+      },
+    },
     (request) => setOwn(request, request.params.employee, request.params.from),
   );
 };

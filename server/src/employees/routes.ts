@@ -10,7 +10,9 @@ import { languageOf } from '../http/errors';
 import { jsonSchemaOf } from '../http/openapi';
 import { pageQuery } from '../http/paging';
 import type { Routes } from '../http/routes';
+import { DATE, INTEGER, objectOf, orNull, pageWith } from '../http/shapes';
 import { importStaff } from './import';
+import { IMPORT_REFUSAL, IMPORT_RESULT, INVITATION, INVITE_RESULT, LISTED_EMPLOYEE } from './shapes';
 import { listStaff, setEmploymentEnd } from './staff';
 import { staffRecordSchema, type StaffRow } from './staff-record';
 
@@ -39,14 +41,24 @@ export const hrEmployeeRoutes: Routes = (api, services) => {
 
   api.get(
     '/employees',
-    { schema: { summary: 'The staff, by employee number', querystring: pageQuery } },
+    {
+      schema: {
+        summary: 'The staff, by employee number',
+        querystring: pageQuery,
+        response: { 200: pageWith(LISTED_EMPLOYEE) },
+      },
+    },
     (request) => listStaff(services, request.company, request.query),
   );
 
   api.post(
     '/employees',
     {
-      schema: { summary: 'Add or update employees by number: all of them, or none', body: upsertSchema },
+      schema: {
+        summary: 'Add or update employees by number: all of them, or none',
+        body: upsertSchema,
+        response: { 200: IMPORT_RESULT, 422: IMPORT_REFUSAL },
+      },
       bodyLimit: MAX_UPSERT_BYTES,
     },
     (request) => {
@@ -58,7 +70,13 @@ export const hrEmployeeRoutes: Routes = (api, services) => {
 
   api.post(
     '/invitations',
-    { schema: { summary: 'Make links for those who have no password yet', body: inviteSchema } },
+    {
+      schema: {
+        summary: 'Make links for those who have no password yet',
+        body: inviteSchema,
+        response: { 200: INVITE_RESULT },
+      },
+    },
     async ({ company, body: { employees, all = false } }) => {
       if (all === !!employees) {
         throw invalidInput({
@@ -79,6 +97,7 @@ export const hrEmployeeRoutes: Routes = (api, services) => {
       schema: {
         summary: 'Remove the password, end all sessions and make a new link',
         params: employeeParams,
+        response: { 200: INVITATION },
       },
     },
     async (request) => resetPassword(services, request.company, api.publicUrl(), await named(request)),
@@ -86,7 +105,13 @@ export const hrEmployeeRoutes: Routes = (api, services) => {
 
   api.post(
     '/employees/:employee/end-sessions',
-    { schema: { summary: 'Sign someone out on every phone', params: employeeParams } },
+    {
+      schema: {
+        summary: 'Sign someone out on every phone',
+        params: employeeParams,
+        response: { 200: objectOf({ ended: INTEGER }) },
+      },
+    },
     async (request) => ({ ended: await endSessionsOf(db, (await named(request)).id) }),
   );
 
@@ -97,6 +122,7 @@ export const hrEmployeeRoutes: Routes = (api, services) => {
         summary: 'Set the last day of employment, or remove it with null',
         params: employeeParams,
         body: employmentEndSchema,
+        response: { 200: objectOf({ employmentEnd: orNull(DATE) }) },
       },
     },
     async (request) => {

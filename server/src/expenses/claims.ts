@@ -29,7 +29,7 @@ export class Claims<Row extends Claim> {
   constructor(
     readonly table: keyof ExpenseTables,
     /** Its name in the changes feed. */
-    readonly type: string,
+    readonly type: 'expense' | 'trip',
     /** The column that lists are sorted by. */
     private readonly when: keyof Row & string,
   ) {}

@@ -10,8 +10,10 @@ import { codeOf } from '../db/errors';
 import { authorOf } from '../http/author';
 import { idParams as params, MAX_BODY_BYTES } from '../http/input';
 import type { Routes } from '../http/routes';
+import { BYTES, objectOf } from '../http/shapes';
 import { attachReceipt, expenses } from './expense-actions';
 import { cleanReceipt, receiptTooHeavy } from './receipt-image';
+import { EXPENSE } from './shapes';
 
 const querystring = object({
   fileId: uuid().meta({ jsonSchema: { description: 'The receiptImageId to give it.' } }),
@@ -51,9 +53,12 @@ export const receiptRoutes: Routes = async (api, { db, writer }) => {
       schema: {
         summary: 'Attach or replace the receipt of a draft or returned expense',
         description:
-          'One JPEG, PNG or WebP file as multipart/form-data, of at most 1 MB and 1600 pixels a side.',
+          'One JPEG, PNG or WebP file under any field name, of at most 1 MB and 1600 pixels a side.',
+        consumes: ['multipart/form-data'],
+        unchecked: { body: objectOf({ file: BYTES }) },
         params,
         querystring,
+        response: { 200: EXPENSE },
       },
     },
     async (request) => {

@@ -1,4 +1,5 @@
 import type { Routes } from '../http/routes';
+import { download } from '../http/shapes';
 import { EXPORTS } from './all';
 import { csvStream, exportQuery } from './csv';
 
@@ -7,7 +8,14 @@ export const hrExportRoutes: Routes = (api, services) => {
     const description = `CSV with the columns ${table.columns.join(', ')}.`;
     api.get(
       `/export/${table.name}`,
-      { schema: { summary: table.summary, description, querystring: exportQuery } },
+      {
+        schema: {
+          summary: table.summary,
+          description,
+          querystring: exportQuery,
+          response: { 200: download('text/csv') },
+        },
+      },
       ({ company, query, log }, reply) =>
         reply
           .type('text/csv; charset=utf-8')

@@ -3,9 +3,12 @@ import type { FastifyReply } from 'fastify';
 import { object } from 'yup';
 
 import type { Routes } from '../http/routes';
+import { download } from '../http/shapes';
 import { companyFile, ownFile, type StoredFile } from './store';
 
 const params = object({ fileId: uuid().required() });
+
+const FILE = download('application/pdf', 'image/jpeg');
 
 const sendFile = (reply: FastifyReply, { name, contentType, content }: StoredFile): FastifyReply =>
   reply
@@ -16,7 +19,13 @@ const sendFile = (reply: FastifyReply, { name, contentType, content }: StoredFil
 export const fileRoutes: Routes = (api, { db }) => {
   api.get(
     '/files/:fileId',
-    { schema: { summary: "One of the employee's own files: a payslip's PDF or a receipt's JPEG", params } },
+    {
+      schema: {
+        summary: "One of the employee's own files: a payslip's PDF or a receipt's JPEG",
+        params,
+        response: { 200: FILE },
+      },
+    },
     async (request, reply) =>
       sendFile(reply, await ownFile(db, request.account.employee.id, request.params.fileId)),
   );
@@ -25,7 +34,13 @@ export const fileRoutes: Routes = (api, { db }) => {
 export const hrFileRoutes: Routes = (api, { db }) => {
   api.get(
     '/files/:fileId',
-    { schema: { summary: "A payslip's PDF, or the receipt of a submitted expense", params } },
+    {
+      schema: {
+        summary: "A payslip's PDF, or the receipt of a submitted expense",
+        params,
+        response: { 200: FILE },
+      },
+    },
     async (request, reply) =>
       sendFile(reply, await companyFile(db, request.company.id, request.params.fileId)),
   );

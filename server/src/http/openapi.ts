@@ -1,22 +1,21 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
+import type { RefusalBody } from '@timecard/domain';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { isSchema, type Schema } from 'yup';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { writeHeaders } from './author';
+import { record, REFUSAL_FIELDS } from './shapes';
 
-const REFUSAL = {
-  description: 'A refusal, in the language of Accept-Language. A broken rule is 422.',
-  type: 'object',
-  required: ['code', 'message'],
-  properties: {
-    code: { type: 'string' },
-    message: { type: 'string' },
-    field: { type: 'string', description: 'The input field at fault.' },
-    refId: { type: 'string', description: 'The record that stands in the way.' },
-  },
-};
+declare module 'fastify' {
+  interface FastifySchema {
+    /** For the document alone: the parts of a route that its handler reads or writes by itself. */
+    unchecked?: FastifySchema;
+  }
+}
+
+const REFUSAL = record<RefusalBody>('Refusal', REFUSAL_FIELDS);
 
 // yup describes every object as having an empty default.
 export const jsonSchemaOf = (schema: Schema): object =>
@@ -24,19 +23,47 @@ export const jsonSchemaOf = (schema: Schema): object =>
     JSON.stringify(convertSchema(schema), (name, value: unknown) => (name === 'default' ? undefined : value)),
   );
 
-function described(schema: FastifySchema, method: string | string[]): FastifySchema {
+function responsesOf({ response }: FastifySchema): object {
+  const shapes = Object.entries({ '4xx': REFUSAL, ...(response as Record<string, object>) });
+  return Object.fromEntries(
+    shapes.map(([status, shape]) => {
+      const description = status.startsWith('4') ? 'A refusal. A broken rule is 422.' : 'Done.';
+      const isJson = !('content' in shape) && shape.type !== 'null';
+      return [
+        status,
+        { description, ...(isJson ? { content: { 'application/json': { schema: shape } } } : shape) },
+      ];
+    }),
+  );
+}
+
+function described({ unchecked, ...checked }: FastifySchema, method: string | string[]): FastifySchema {
+  const schema = { ...checked, ...unchecked };
   const isEmployeeWrite = method !== 'GET' && schema.security?.some((scheme) => 'employee' in scheme);
   const parts = Object.entries({ ...(isEmployeeWrite && { headers: writeHeaders }), ...schema });
   return {
-    response: { '2xx': { description: schema.summary }, '4xx': REFUSAL },
     ...Object.fromEntries(
       parts.map(([name, part]) => [name, isSchema(part) ? jsonSchemaOf(part as Schema) : part]),
     ),
+    response: responsesOf(schema),
   };
+}
+
+/** Lists each named record once, so that a generated client has one type for it. */
+function withSharedRecords({ paths, components, ...rest }: { paths?: object; components?: object }): object {
+  const schemas: Record<string, object> = {};
+  const referring: object = JSON.parse(JSON.stringify(paths), (_name, value) => {
+    if (typeof value?.title !== 'string') return value;
+    schemas[value.title] = value;
+    return { $ref: `#/components/schemas/${value.title}` };
+  });
+  return { ...rest, paths: referring, components: { ...components, schemas } };
 }
 
 /** Serves /openapi.json, made from the schemas of every route that has a summary. */
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  // Fastify's own would compile each answer's shape at start, and coerce values to it.
+  app.setSerializerCompiler(() => JSON.stringify);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -53,5 +80,10 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
       schema: schema?.summary ? described(schema, route.method) : { hide: true },
     }),
   });
-  app.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () => app.swagger());
+  let document: object | undefined;
+  app.get(
+    '/openapi.json',
+    { schema: { summary: 'This document', security: [], response: { 200: { type: 'object' } } } },
+    () => (document ??= withSharedRecords(app.swagger())),
+  );
 }

@@ -12,6 +12,7 @@ import type { InferType, Schema } from 'yup';
 import type { SignedIn } from '../auth/bearer';
 import type { Company } from '../companies/company';
 import type { Services } from '../services';
+import type { Shape } from './shapes';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -24,9 +25,10 @@ declare module 'fastify' {
 
 interface YupTypes extends FastifyTypeProvider {
   validator: this['schema'] extends Schema ? InferType<this['schema']> : unknown;
+  serializer: this['schema'] extends Shape<infer Value> ? Value : unknown;
 }
 
-/** Fastify, with `body`, `params` and `querystring` checked and typed by yup schemas. */
+/** Fastify, with `body`, `params` and `querystring` checked and typed by yup schemas, and answers by shapes. */
 export type Api = FastifyInstance<
   Server,
   RawRequestDefaultExpression,

@@ -5,8 +5,10 @@ import { hrAuthorOf } from '../http/author';
 import { idParams, MAX_BODY_BYTES } from '../http/input';
 import { pageQuery } from '../http/paging';
 import type { Routes } from '../http/routes';
+import { pageWith } from '../http/shapes';
 import { MAX_PAYSLIP_BYTES, payslipSchema, publishPayslip, removePayslip } from './publish';
 import { companyPayslipPage, companyPayslipQuery, ownPayslipPage } from './queries';
+import { PAYSLIP, PAYSLIP_LINE, PUBLISHED } from './shapes';
 
 const uploadSchema = payslipSchema.shape({
   pdf: checked(
@@ -24,7 +26,13 @@ const UPLOAD_LIMIT = Math.ceil(MAX_PAYSLIP_BYTES * 1.4) + MAX_BODY_BYTES;
 export const payslipRoutes: Routes = (api, { db }) => {
   api.get(
     '/payslips',
-    { schema: { summary: 'Payslips, latest pay date first', querystring: pageQuery } },
+    {
+      schema: {
+        summary: 'Payslips, latest pay date first',
+        querystring: pageQuery,
+        response: { 200: pageWith(PAYSLIP) },
+      },
+    },
     (request) => ownPayslipPage(db, request.account.employee.id, request.query),
   );
 };
@@ -32,7 +40,13 @@ export const payslipRoutes: Routes = (api, { db }) => {
 export const hrPayslipRoutes: Routes = (api, { db, writer }) => {
   api.get(
     '/payslips',
-    { schema: { summary: 'Published payslips, latest pay date first', querystring: companyPayslipQuery } },
+    {
+      schema: {
+        summary: 'Published payslips, latest pay date first',
+        querystring: companyPayslipQuery,
+        response: { 200: pageWith(PAYSLIP_LINE) },
+      },
+    },
     ({ company, query }) => companyPayslipPage(db, company, query),
   );
 
@@ -44,6 +58,7 @@ export const hrPayslipRoutes: Routes = (api, { db, writer }) => {
         summary: 'Publish a payslip, or replace the one with the same pay date and period',
         params: employeeParams,
         body: uploadSchema,
+        response: { 200: PUBLISHED },
       },
     },
     async (request) => {
@@ -57,7 +72,7 @@ export const hrPayslipRoutes: Routes = (api, { db, writer }) => {
 
   api.delete(
     '/payslips/:id',
-    { schema: { summary: 'Take back a payslip and its file', params: idParams } },
+    { schema: { summary: 'Take back a payslip and its file', params: idParams, response: { 200: PAYSLIP } } },
     ({ company, params }) => removePayslip(db, company, params.id),
   );
 };

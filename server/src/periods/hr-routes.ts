@@ -18,6 +18,7 @@ import type { Write } from '../writes/write';
 import { approveReport, completeReport, reopenReport } from './actions';
 import { reopenRequests, reportsIn } from './overview';
 import { periodDetail } from './reports';
+import { PERIOD_DETAIL, REPORT_LINES } from './shapes';
 
 const periodParams = object({
   period: calendarDate()
@@ -48,6 +49,7 @@ export const hrPeriodRoutes: Routes = (api, services) => {
         summary: 'Who has and has not completed a period',
         params: periodParams,
         querystring: pageQuery.shape({ status: string().oneOf(PERIOD_STATUSES) }),
+        response: { 200: REPORT_LINES },
       },
     },
     ({ company, params, query }) =>
@@ -56,13 +58,25 @@ export const hrPeriodRoutes: Routes = (api, services) => {
 
   api.get(
     '/reopen-requests',
-    { schema: { summary: 'Reports that employees have asked to have reopened', querystring: pageQuery } },
+    {
+      schema: {
+        summary: 'Reports that employees have asked to have reopened',
+        querystring: pageQuery,
+        response: { 200: REPORT_LINES },
+      },
+    },
     ({ company, query }) => reopenRequests(services, company, query),
   );
 
   api.get(
     '/employees/:employee/periods/:period',
-    { schema: { summary: "Someone's report, with entries and days", params } },
+    {
+      schema: {
+        summary: "Someone's report, with entries and days",
+        params,
+        response: { 200: PERIOD_DETAIL },
+      },
+    },
     async ({ company, params }) =>
       periodDetail(
         { read, company, now: now(), employee: await findEmployee(db, company, params.employee) },
@@ -72,21 +86,42 @@ export const hrPeriodRoutes: Routes = (api, services) => {
 
   api.post(
     '/employees/:employee/periods/:period/approve',
-    { schema: { summary: 'Approve a completed report', params, body: noteSchema } },
+    {
+      schema: {
+        summary: 'Approve a completed report',
+        params,
+        body: noteSchema,
+        response: { 200: PERIOD_DETAIL },
+      },
+    },
     (request) =>
       change(request, request.params, (write, period) => approveReport(write, period, request.body.note)),
   );
 
   api.post(
     '/employees/:employee/periods/:period/reopen',
-    { schema: { summary: 'Unlock a report, which gives the employee a to-do', params, body: noteSchema } },
+    {
+      schema: {
+        summary: 'Unlock a report, which gives the employee a to-do',
+        params,
+        body: noteSchema,
+        response: { 200: PERIOD_DETAIL },
+      },
+    },
     (request) =>
       change(request, request.params, (write, period) => reopenReport(write, period, request.body.note)),
   );
 
   api.post(
     '/employees/:employee/periods/:period/complete',
-    { schema: { summary: "Complete a report for someone who can't", params, body: completionSchema } },
+    {
+      schema: {
+        summary: "Complete a report for someone who can't",
+        params,
+        body: completionSchema,
+        response: { 200: PERIOD_DETAIL },
+      },
+    },
     (request) =>
       change(request, request.params, (write, period) =>
         completeReport(write, period, request.body.totalMinutes),

@@ -9,7 +9,9 @@ import {
 import { employeeParams, findEmployee } from '../companies/staff';
 import { authorOf } from '../http/author';
 import type { Routes } from '../http/routes';
+import { pageWith } from '../http/shapes';
 import { profileChangePage, profileChangeQuery } from './changes';
+import { PROFILE, PROFILE_CHANGE_LINE, SECTIONS } from './shapes';
 import { readProfile, saveSection } from './store';
 
 const SUMMARIES: Record<ProfileSection, string> = {
@@ -25,7 +27,12 @@ const SUMMARIES: Record<ProfileSection, string> = {
 export const profileRoutes: Routes = (api, { db, writer }) => {
   api.get(
     '/me',
-    { schema: { summary: 'The profile, with the account and personal ID numbers masked' } },
+    {
+      schema: {
+        summary: 'The profile, with the account and personal ID numbers masked',
+        response: { 200: PROFILE },
+      },
+    },
     async (request) => withMasks(await readProfile(db, request.account.employee.id)),
   );
 
@@ -34,7 +41,7 @@ export const profileRoutes: Routes = (api, { db, writer }) => {
     api.put(
       `/me/${section}`,
       {
-        schema: { summary: SUMMARIES[section], body },
+        schema: { summary: SUMMARIES[section], body, response: { 200: SECTIONS[section] } },
         async preValidation(request) {
           if ('items' in body.fields && Array.isArray(request.body)) request.body = { items: request.body };
         },
@@ -56,6 +63,7 @@ export const hrProfileRoutes: Routes = (api, { db }) => {
       schema: {
         summary: "An employee's profile, with the account and personal ID numbers in full",
         params: employeeParams,
+        response: { 200: PROFILE },
       },
     },
     async ({ company, params }) => readProfile(db, (await findEmployee(db, company, params.employee)).id),
@@ -67,6 +75,7 @@ export const hrProfileRoutes: Routes = (api, { db }) => {
       schema: {
         summary: 'What employees have changed in their profiles, latest first',
         querystring: profileChangeQuery,
+        response: { 200: pageWith(PROFILE_CHANGE_LINE) },
       },
     },
     ({ company, query }) => profileChangePage(db, company, query),

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { startServer } from '../support/harness';
 import { everyRow } from '../support/records';
-import { COMPANY_MARK, exercisesFor, MARK, recordsOf, type Exercise } from './exercises';
+import { call, COMPANY_MARK, exercisesFor, isHr, MARK, recordsOf, type Exercise } from './exercises';
 
 const PUBLIC_ROUTES = [
   'GET /auth/authorize',
@@ -12,15 +12,6 @@ const PUBLIC_ROUTES = [
   'POST /auth/revoke',
   'POST /auth/token',
 ];
-
-const isHr = (route: string) => route.includes(' /hr/');
-
-function call(client, route: string, { path = [], query = '', body, send }: Exercise) {
-  if (send) return send(client);
-  const [method, pattern] = route.split(' ');
-  const values = [...path];
-  return client.send(method, pattern.replace(/{\w+}/g, () => values.shift()) + query, body);
-}
 
 async function startWalk() {
   const server = await startServer();

@@ -54,6 +54,15 @@ export interface Exercise {
   strangerGets?: number;
 }
 
+export const isHr = (route: string) => route.includes(' /hr/');
+
+export function call(client, route: string, { path = [], query = '', body, send }: Exercise) {
+  if (send) return send(client);
+  const [method, pattern] = route.split(' ');
+  const values = [...path];
+  return client.send(method, pattern.replace(/{\w+}/g, () => values.shift()) + query, body);
+}
+
 const each = (routes: string, exercise: Exercise = {}) =>
   Object.fromEntries(routes.split(/,\s*/).map((route) => [route, exercise]));
 
