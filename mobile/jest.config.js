@@ -5,6 +5,7 @@ const UNCOMPILED = [
   'expo',
   '@expo',
   'gifted-charts-core',
+  'uuid',
 ];
 
 const projectFor = (platform) => ({

@@ -2,7 +2,7 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import { ConnectionNeeded } from '@/services/connection-needed';
 
-import { refreshTokens, type Tokens } from './tokens';
+import { refreshTokens, revokeTokens, type Tokens } from './tokens';
 import { bodyOf, type Transport } from './transport';
 
 export interface ApiRequest extends AxiosRequestConfig {
@@ -55,11 +55,13 @@ export class Api {
     return sendWith(this.accessToken);
   }
 
-  /** Takes the tokens of a new sign-in by the same person. */
+  /** Takes the tokens of a new sign-in by the same person, and ends the earlier one. */
   async adopt(tokens: Tokens): Promise<void> {
     await this.refreshing?.catch(() => undefined);
+    const earlier = await this.keeper.read();
     await this.keeper.write(tokens);
     this.accessToken = tokens.accessToken;
+    if (earlier) revokeTokens(this.transport, earlier);
   }
 
   close(): void {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toInstant } from '@timecard/domain';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v7 as uuidV7 } from 'uuid';
 
 import { currentLanguage } from '@/i18n';
 import { receiptFolder } from '@/services/receipt-folder';
@@ -14,7 +15,8 @@ export const thisPhone = (): Device => ({
   storage: AsyncStorage,
   secureStore,
   receiptFolder,
-  newId: randomUUID,
+  // Ids in time order keep the server's indexes quick however much history they hold.
+  newId: () => uuidV7({ random: getRandomValues(new Uint8Array(16)) }),
   language: currentLanguage,
   now: () => toInstant(Date.now()),
 });

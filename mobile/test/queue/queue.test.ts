@@ -352,6 +352,13 @@ describe('the session', () => {
     expect(refreshes).toBe(2);
   });
 
+  test('that is renewed ends the earlier sign-in', async () => {
+    await signIn(session);
+    await settle();
+    expect(api.requests.filter(({ url }) => url === '/auth/revoke')).toHaveLength(1);
+    expect(session.get().account).toBe(account);
+  });
+
   test('is renewed only by the same person', async () => {
     await expect(signIn(session, 'kim')).rejects.toMatchObject({ code: 'wrong_person' });
     await tapIn('08:00');

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   absenceEndedByClockIn,
   closeEntry,
@@ -17,6 +15,7 @@ import {
   type EntryValues,
   type Instant,
 } from '@timecard/domain';
+import { v7 as timeOrderedId } from 'uuid';
 
 import { openAbsences } from '../absences/queries';
 import { stageAbsence } from '../absences/store';
@@ -72,7 +71,7 @@ async function ownEntry({ read, employee }: Write, id: string): Promise<ClockEnt
 
 async function start(write: Write, action: ClockAction & { inAt: Instant }): Promise<ClockEntry> {
   const { read, company, employee } = write;
-  const id = action.id ?? randomUUID();
+  const id = action.id ?? timeOrderedId();
   const [history, open, inTheWay, isLocked, [away]] = await Promise.all([
     action.id ? read(entryHistory, { entryId: id }) : [],
     read(openEntry, { employeeId: employee.id }),
