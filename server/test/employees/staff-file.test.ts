@@ -66,6 +66,15 @@ test("an ambiguous date gets a message, unless the file's other dates or an opti
   expect(read(withDates('14/09/26', '46279')).faults).toMatchObject([{ row: 2 }, { row: 3 }]);
 });
 
+test('dates prove the order only for those with the same separator', () => {
+  expect(startsIn(read(withDates('3/25/2026', '1/2/2026', '01.02.2026')))).toEqual([
+    '2026-03-25',
+    '2026-01-02',
+    '2026-02-01',
+  ]);
+  expect(read(withDates('25.03.2026', '1/2/2026')).faults).toMatchObject([{ row: 3 }]);
+});
+
 test('another encoding is refused with the cause, and read when it is named', () => {
   const text = `${HEADER}\n${ROW}`;
   const windows = Buffer.from(text.replace('Lindkvist', '\x8aimi\x9a'), 'latin1');

@@ -27,15 +27,22 @@ function withMonthName(spelling: string): CalendarDate | undefined {
   return month < 0 ? undefined : dateOf(year, month + 1, day);
 }
 
-/** The order that these spellings prove, as 25/03/2026 does. None if they prove neither, or both. */
-export function provenOrder(spellings: string[]): DateOrder | undefined {
-  const proofs = new Set<DateOrder>();
-  for (const spelling of spellings) {
-    const [, first, , second] = YEAR_LAST.exec(spelling.replace(MIDNIGHT, '')) ?? [];
-    if (Number(first) > 12) proofs.add('dmy');
-    if (Number(second) > 12) proofs.add('mdy');
+/**
+ * Tells the order that the file proves for a cell, as 25/03/2026 does for 01/02/2026. Only dates with
+ * the same separator count: a spreadsheet writes its own one way, and keeps what it can't read as typed.
+ */
+export function provenOrders(cells: string[]): (cell: string) => DateOrder | undefined {
+  const partsOf = (cell: string): string[] => YEAR_LAST.exec(cell.replace(MIDNIGHT, '')) ?? [];
+  const proofs = new Set<string>();
+  for (const [, first, separator, second] of cells.map(partsOf)) {
+    if (Number(first) > 12) proofs.add(`${separator}dmy`);
+    if (Number(second) > 12) proofs.add(`${separator}mdy`);
   }
-  return proofs.size === 1 ? [...proofs][0] : undefined;
+  return (cell) => {
+    const [, , separator] = partsOf(cell);
+    const [order, other] = DATE_ORDERS.filter((candidate) => proofs.has(`${separator}${candidate}`));
+    return other ? undefined : order;
+  };
 }
 
 /** Every date that the spelling can mean: none if it is unknown, and two if it is ambiguous. */

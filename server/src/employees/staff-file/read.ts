@@ -1,5 +1,5 @@
 import { DATE_FIELDS, type RowFault, type StaffField, type StaffRow } from '../staff-record';
-import { provenOrder, readingsOf, type DateOrder } from './dates';
+import { provenOrders, readingsOf, type DateOrder } from './dates';
 import { readTable, StaffFileError } from './table';
 
 export interface ReadOptions {
@@ -38,7 +38,7 @@ function decode(bytes: Uint8Array, encoding: string): string {
 function readCell(
   field: StaffField,
   cell: string,
-  order?: DateOrder,
+  orderOf: (date: string) => DateOrder | undefined,
 ): { value: string | null } | { fault: string } {
   const value = cell.replace(INVISIBLE, '').replace(FORCED_TEXT, '$1$2');
   if (value === '') return { value: null };
@@ -52,7 +52,7 @@ function readCell(
     return { fault: 'This runs over other rows. Look for a stray quotation mark.' };
   if (!DATE_FIELDS.includes(field)) return { value: value.replace(/\s+/g, ' ') };
 
-  const [date, other] = readingsOf(value, order);
+  const [date, other] = readingsOf(value, orderOf(value));
   if (!date) return { fault: `"${value}" is not a date with a four-digit year. Write it like 2026-09-14.` };
   if (other) {
     return {
@@ -69,8 +69,8 @@ export function readStaffFile(
 ): StaffFile {
   const { headings, fields, rows } = readTable(decode(bytes, encoding));
   const dateColumns = DATE_FIELDS.map((field) => fields.indexOf(field));
-  const order =
-    dateOrder ?? provenOrder(rows.flatMap(({ cells }) => dateColumns.map((column) => cells[column] ?? '')));
+  const proven = provenOrders(rows.flatMap(({ cells }) => dateColumns.map((column) => cells[column] ?? '')));
+  const orderOf = (date: string): DateOrder | undefined => dateOrder ?? proven(date);
   const width = headings.findLastIndex(Boolean) + 1;
 
   const file: StaffFile = {
@@ -90,7 +90,7 @@ export function readStaffFile(
     cells.forEach((cell, column) => {
       const field = fields[column];
       if (!field) return;
-      const reading = readCell(field, cell, order);
+      const reading = readCell(field, cell, orderOf);
       if ('fault' in reading) file.faults.push({ row, field, message: reading.fault });
       else values[field] = reading.value;
     });
