@@ -16,14 +16,14 @@ const UNHELPFUL_NAME = /Republic|Federation|Province|State of|^Congo$/;
 const isCountry = (code: string): boolean => /^[A-Z]{2}$/.test(code) && code in NAMES.en;
 
 /** ISO 3166-1 alpha-2. */
-export const countryCode = (): StringSchema =>
+export const countryCode = ({ mayBeEmpty = false } = {}): StringSchema =>
   checked(
     'country',
     {
       en: 'Must be a two-letter country code, such as SE.',
       sv: 'Måste vara en landskod med två bokstäver, som SE.',
     },
-    isCountry,
+    (code) => isCountry(code) || (mayBeEmpty && code === ''),
   );
 
 export function countryName(code: string, language: Language): string {

@@ -11,6 +11,7 @@ export const MAX_WHOLE_DIGITS = 12;
 
 const DECIMAL = new RegExp(`^-?\\d{1,${MAX_WHOLE_DIGITS}}(\\.\\d{1,2})?$`);
 
+/** `parse` also reads a JSON number, which keeps every digit at this size. */
 export const money = (): StringSchema =>
   checked(
     'money',
@@ -19,7 +20,7 @@ export const money = (): StringSchema =>
       sv: 'Måste vara ett belopp med högst två decimaler efter en punkt, som "1249.50".',
     },
     (value) => DECIMAL.test(value),
-  ).meta({ jsonSchema: { pattern: DECIMAL.source } });
+  ).meta({ takesNumbers: true, jsonSchema: { pattern: DECIMAL.source } });
 
 export function centsOf(sum: Money): number {
   const [whole, decimals = ''] = sum.split('.');

@@ -57,9 +57,14 @@ export const nextOfKinSchema = object({ id: uuid(), name: filledLine(), relation
 
 /** The body of `PUT /me/{section}`. A field that is left out stays as it is; a list is replaced whole. */
 export const SECTION_SCHEMAS = {
-  personal: object({ firstName: filledLine(), lastName: filledLine() }),
+  personal: object({ firstName: filledText(200), lastName: filledText(200) }),
   contact: object({ workPhone: phone(), mobilePhone: phone(), privateEmail: email() }),
-  address: object({ street: line(), postalCode: filledLine(), city: line(), country: countryCode() }),
+  address: object({
+    street: line(),
+    postalCode: filledLine(),
+    city: line(),
+    country: countryCode({ mayBeEmpty: true }),
+  }),
   salary: object({
     bankName: line(),
     clearingNumber: bankNumber(),

@@ -18,7 +18,10 @@ export function installOwnMessages(): void {
     mixed: {
       required: REQUIRED,
       defined: REQUIRED,
-      notNull: REQUIRED,
+      notNull: {
+        en: 'Cannot be null. Give a value, or leave it out.',
+        sv: 'Får inte vara null. Ange ett värde eller utelämna det.',
+      },
       oneOf: ({ values }): Words => ({
         en: `Must be one of: ${values}.`,
         sv: `Måste vara något av: ${values}.`,

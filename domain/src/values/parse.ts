@@ -1,4 +1,4 @@
-import { ArraySchema, ObjectSchema, ValidationError, type Schema } from 'yup';
+import { ArraySchema, ObjectSchema, StringSchema, ValidationError, type Schema } from 'yup';
 
 import type { Language, Words } from '../language';
 import { Refusal } from '../refusal';
@@ -27,7 +27,10 @@ function namedPartOf(schema: unknown, value: unknown): unknown {
   if (schema instanceof ArraySchema && Array.isArray(value)) {
     return value.map((item) => namedPartOf(schema.innerType, item));
   }
-  if (!(schema instanceof ObjectSchema) || typeof value !== 'object' || value === null) return value;
+  if (typeof value === 'number' && schema instanceof StringSchema && schema.meta()?.takesNumbers)
+    return `${value}`;
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  if (!(schema instanceof ObjectSchema) || !isObject) return value;
   const part: Record<string, unknown> = {};
   for (const [name, field] of Object.entries(schema.fields)) {
     const given = (value as Record<string, unknown>)[name];
@@ -48,9 +51,10 @@ export function invalidInput(words: Words, field?: string): Refusal {
 
 /** Checks input from outside, and throws a refusal that names the first field at fault. */
 export function parse<Value>(schema: Schema<Value>, input: unknown): Value {
-  const [fault] = faultsOf(schema, input ?? {});
+  const named = namedPartOf(schema, input ?? {});
+  const [fault] = faultsOf(schema, named);
   if (fault) throw invalidInput(fault.words, fault.field);
-  return namedPartOf(schema, input ?? {}) as Value;
+  return named as Value;
 }
 
 /** A message for each field at fault, by yup's path, for a form to show beside its fields. */

@@ -11,7 +11,7 @@ installOwnMessages();
 export const MAX_TEXT_LENGTH = 2000;
 
 const INSTANT =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 // NUL and halves of surrogate pairs can't be stored as UTF-8 text.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;

@@ -28,16 +28,16 @@ function addAccountCommands(employees: Command): void {
     description: `Print CSV of one-time links, valid for ${INVITATION_DAYS} days, for those who have no password`,
     example: 'employees invite --all --url https://time.example.com > links.csv',
   })
-    .option('--all', 'everyone who is employed')
+    .option('--all', 'everyone who is employed, which is the default when nobody is named')
     .addOption(urlOption())
     .action((named: string[], flags: LinkFlags & { all?: boolean }, command: Command) => {
-      if (named.length > 0 === !!flags.all) command.error('error: give either work emails or --all');
+      if (named.length > 0 && flags.all) command.error('error: give work emails or --all, not both');
       return withCompany(flags, async (services, company) => {
         const { items, skipped } = await invite(
           services,
           company,
           checkedPublicUrl(flags.url),
-          flags.all ? undefined : named,
+          named.length > 0 ? named : undefined,
         );
         printLinks(items);
         const left = skipped.filter(({ reason }) => reason === 'left').length;

@@ -1,9 +1,10 @@
 import { addMinutes, MINUTE_MS } from '@timecard/domain';
 
+import { emailKeyOf } from '../companies/staff';
 import type { Database } from '../db/database';
 import type { Services } from '../services';
 import { hashSecret } from './bearer';
-import { emailKeyOf, identitiesWith, type Identity } from './identities';
+import { identitiesWith, type Identity } from './identities';
 import { passwordMatches } from './passwords';
 
 const MAX_ATTEMPTS = 10;

@@ -11,8 +11,6 @@ export interface Identity {
   hasLeft: boolean;
 }
 
-export const emailKeyOf = (typed: string): string => typed.trim().toLowerCase().normalize('NFC');
-
 export async function identitiesWith(
   { db, now, companies }: Services,
   column: 'id' | 'workEmail',

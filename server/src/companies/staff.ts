@@ -67,11 +67,13 @@ export const employeeParams = object({
     .meta({ jsonSchema: { description: 'A work email, an employee number or an id.' } }),
 });
 
+export const emailKeyOf = (typed: string): string => typed.trim().toLowerCase().normalize('NFC');
+
 /** Finds someone by work email in any case, employee number or id. */
 export async function findEmployee(db: Database, company: Company, typed: string): Promise<EmployeeRow> {
   const name = typed.trim();
   const ways = [
-    ['workEmail', name.toLowerCase()],
+    ['workEmail', emailKeyOf(name)],
     ['employeeNumber', name],
     ['id', name],
   ] as const;

@@ -1,6 +1,6 @@
 import { fieldErrors, Refusal, type Language, type RefusalBody, type Words } from '@timecard/domain';
 
-import { emailKeyOf } from '../auth/identities';
+import { emailKeyOf } from '../companies/staff';
 import { merge, type StoredEmployee } from './merge';
 import {
   ENDS_BEFORE_START,

@@ -4,7 +4,7 @@ import { addCompanyCommand, sharedGroup } from '../cli/define';
 import { withCompany, type CompanyOption } from '../cli/session';
 import { printTable } from '../cli/table';
 import { lowerCase, typedDate } from '../cli/typed';
-import { findEmployee } from '../companies/staff';
+import { findEmployee, fullNameOf } from '../companies/staff';
 import { allPages } from '../http/paging';
 import type { ImportFlags } from './import-command';
 import { listStaff, setEmploymentEnd } from './staff';
@@ -43,7 +43,7 @@ export function employeeCommands(program: Command): void {
       printTable(
         staff.map((employee) => ({
           number: employee.employeeNumber,
-          name: `${employee.firstName} ${employee.lastName}`,
+          name: fullNameOf(employee),
           email: employee.workEmail,
           department: employee.department,
           start: employee.employmentStart,

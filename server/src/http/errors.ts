@@ -24,6 +24,9 @@ export const unsupportedContentType = (): Refusal =>
     sv: 'Adressen tar inte emot denna Content-Type. JSON skickas som application/json.',
   });
 
+export const notUtf8 = (): Refusal =>
+  refusal(400, 'malformed_json', { en: 'The body is not UTF-8.', sv: 'Innehållet är inte UTF-8.' });
+
 function tooLarge(bytes: number): Refusal {
   const limit = bytes >= 2 ** 20 ? `${Math.floor(bytes / 2 ** 20)} MB` : `${Math.floor(bytes / 2 ** 10)} KB`;
   return refusal(413, 'too_large', {

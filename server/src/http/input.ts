@@ -1,8 +1,10 @@
+import { isUtf8 } from 'node:buffer';
+
 import { attempt, parse, Refusal, uuid } from '@timecard/domain';
 import type { FastifyInstance } from 'fastify';
 import { object, type Schema } from 'yup';
 
-import { unsupportedContentType } from './errors';
+import { notUtf8, unsupportedContentType } from './errors';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
@@ -19,9 +21,11 @@ export function readInputStrictly(app: FastifyInstance): void {
   // Clients label an empty body in many ways, and all of them mean no body.
   const parseJson = app.getDefaultJsonParser('error', 'ignore');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : void parseJson(request, body, done),
-  );
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    if (body.length === 0) done(null);
+    else if (isUtf8(body)) void parseJson(request, body.toString(), done);
+    else done(notUtf8());
+  });
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
     done(body.length === 0 ? null : unsupportedContentType()),
   );

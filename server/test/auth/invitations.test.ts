@@ -97,9 +97,17 @@ test('an API key is shown once, stored hashed, and stops working when revoked', 
   expect((await cli('keys', 'revoke', 'accounting')).code).toBe(1);
 });
 
+test('with nobody named, the command invites everyone who has no password', async () => {
+  const { cli, employee } = await startCompany();
+  const url = ['--url', 'https://time.example.com'];
+
+  expect((await cli('employees', 'invite', ...url)).stdout).toContain(`\n${employee.workEmail},https://`);
+  expect((await cli('employees', 'invite', employee.workEmail, '--all', ...url)).code).toBe(2);
+});
+
 test('the commands reset a password, end sessions and close an account', async () => {
   const { cli, browser, email, statusWith } = await startWithAccount();
-  expect((await cli('employees', 'invite', '--url', 'https://time.example.com')).code).toBe(2);
+
   const { stdout } = await cli('employees', 'reset-password', email, '--url', 'https://time.example.com/');
   expect(stdout).toMatch(/^workEmail,link\n\S+,https:\/\/time\.example\.com\/auth\/invitation\/\S+\n$/);
   await browser.visit(stdout.trim().split(',').at(-1), { password: PASSWORD });

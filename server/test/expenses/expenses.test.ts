@@ -26,7 +26,7 @@ test('a broken rule is refused by its field, in a new expense and in an edit', a
   for (const [change, code] of [
     [{ amount: '0' }, 'amount_not_positive'],
     [{ amount: '-5.00' }, 'amount_not_positive'],
-    [{ amount: 120 }, 'invalid_input'],
+    [{ amount: 0.1 + 0.2 }, 'invalid_input'],
     [{ amount: '1,249' }, 'invalid_input'],
     [{ amount: '120.005' }, 'invalid_input'],
     [{ vatAmount: '120.01' }, 'vat_exceeds_amount'],
