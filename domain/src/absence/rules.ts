@@ -88,11 +88,12 @@ function judged(
   if (absence.status === 'draft') return absence;
 
   if (toAt === null && (reason.requiresDates || isInFuture(fromAt, context.now))) throw endRequired();
-  if (context.calendar.dateOf(fromAt) < context.employmentStart) {
+  const keepsStart = before?.status === 'pending' && before.fromAt === fromAt;
+  if (!keepsStart && context.calendar.dateOf(fromAt) < context.employmentStart) {
     throw beforeEmployment('fromAt', context.employmentStart);
   }
   // Time already held is not judged again: an open absence may since have run across a booked one.
-  const holdsSameTime = before?.status === 'pending' && before.fromAt === fromAt && before.toAt === toAt;
+  const holdsSameTime = keepsStart && before.toAt === toAt;
   if (!holdsSameTime) checkNoClash(absence, reportedAt, context);
   return { ...absence, receivedAt: absence.receivedAt ?? context.receivedAt ?? context.now };
 }

@@ -42,9 +42,12 @@ function checkUnlocked({ date }: ClockEntry, context: ClockContext): void {
   if (context.isLocked(date)) throw dayLocked(date);
 }
 
-function checkWhole(entry: ClockEntry, context: ClockContext): void {
+function checkWhole(entry: ClockEntry, context: ClockContext, before?: ClockEntry): void {
   checkTimes(entry, context);
-  if (entry.date < context.employmentStart) throw beforeEmployment('inAt', context.employmentStart);
+  // What is recorded can be corrected, also after HR has moved the employment's start past it.
+  if (entry.date < context.employmentStart && entry.date !== before?.date) {
+    throw beforeEmployment('inAt', context.employmentStart);
+  }
   checkUnlocked(entry, context);
   const others = context.entries.filter((other) => other.id !== entry.id);
   const open = openEntryOf(others);
@@ -86,7 +89,7 @@ export function editEntry(id: string, edit: EntryEdit, context: ClockContext): C
   const before = entryNamed(id, context);
   checkUnlocked(before, context);
   const entry = editedEntry(before, edit, context.calendar);
-  checkWhole(entry, context);
+  checkWhole(entry, context, before);
   return entry;
 }
 

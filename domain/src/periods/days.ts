@@ -2,7 +2,7 @@ import type { AbsenceRequest } from '../absence/absence';
 import { absenceOnDay, countedSpansOf, type AbsenceSpan } from '../absence/counting';
 import type { Calendar } from '../calendar/calendar';
 import { datesIn, type CalendarDate, type DateRange } from '../calendar/dates';
-import { minutesBetween, type Instant } from '../calendar/instants';
+import { earliest, minutesBetween, type Instant } from '../calendar/instants';
 import { workedMinutesOf, type ClockEntry } from '../clock/entry';
 import { scheduledMinutesOn, type WorkPlan } from './schedule';
 
@@ -54,7 +54,10 @@ export function daysOf(range: DateRange, records: TimeRecords, context: DayConte
   for (const entry of records.entries) {
     worked.set(entry.date, (worked.get(entry.date) ?? 0) + workedMinutesOf(entry));
   }
-  const spans = countedSpansOf(records.absences, context.calendar, context.now);
+  const { calendar, now, plan } = context;
+  // A leaver can no longer say "I'm back", so an open absence stops counting with the employment.
+  const present = plan.employmentEnd ? earliest(now, calendar.endOfDay(plan.employmentEnd)) : now;
+  const spans = countedSpansOf(records.absences, calendar, present);
   return datesIn(range).map((date) => dayOf(date, worked.get(date) ?? 0, spans, context));
 }
 

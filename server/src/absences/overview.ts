@@ -1,12 +1,12 @@
 import { countedEndOf, notFound, type Page } from '@timecard/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { type SelectQueryBuilder } from 'kysely';
 
 import type { Company } from '../companies/company';
 import { NAME_COLUMNS, type EmployeeName } from '../companies/staff';
 import { rowSet, storeRows } from '../db/bulk';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { sortedPage, type PageQuery } from '../http/paging';
 import type { Services } from '../services';
 import { absenceOf, isCountedRow, selectAbsences, type AbsenceRow } from './queries';
 import type { MarkedAbsence } from './tables';
@@ -51,15 +51,8 @@ async function earliestFirst(
   query: PageQuery,
   keep: (absence: AbsenceLine) => boolean = () => true,
 ): Promise<Page<AbsenceLine>> {
-  const limit = limitOf(query);
-  const rows = await matching
-    .where(sql<SqlBool>`("fromAt", absences.id) > (${sql.join(cursorOf(query, 2) ?? ['', ''])})`)
-    .orderBy('fromAt')
-    .orderBy('absences.id')
-    .limit(limit + 1)
-    .execute();
-  const page = pageOf(rows.map(absenceOf), limit, ({ fromAt, id }) => [fromAt, id]);
-  const items = page.items.filter(keep);
+  const page = await sortedPage(matching, query, ['fromAt', 'absences.id']);
+  const items = page.items.map(absenceOf).filter(keep);
   await noteRead(db, items);
   return { ...page, items };
 }
@@ -76,6 +69,9 @@ export function awayNow(services: Services, company: Company, query: PageQuery):
   const now = services.now();
   const covering = selectReceived(services.db, company)
     .where(isCountedRow)
+    .where(({ or, eb }) =>
+      or([eb('employmentEnd', 'is', null), eb('employmentEnd', '>=', company.calendar.dateOf(now))]),
+    )
     .where(({ or, and, eb }) =>
       or([eb('toAt', 'is', null), and([eb('fromAt', '<=', now), eb('toAt', '>', now)])]),
     );

@@ -13,7 +13,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
 import { lookup, type Read } from '../db/lookups';
 import type { Tables } from '../db/tables';
-import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { sortedPage, type PageQuery } from '../http/paging';
 import type { MarkedAbsence } from './tables';
 
 /** Sorts after every instant. */
@@ -93,20 +93,6 @@ export const absencesOnDays = (
 ): Promise<MarkedAbsence[]> =>
   absencesBetween(read, employeeId, calendar.startOfDay(days.start), calendar.endOfDay(days.end));
 
-const latestBefore = (
-  db: Database,
-  employeeId: string,
-  cursor: string[] | undefined,
-  count: number,
-): Promise<AbsenceRow[]> =>
-  selectAbsences(db)
-    .where('employeeId', '=', employeeId)
-    .$if(cursor !== undefined, (query) => query.where(sql<SqlBool>`("fromAt", id) < (${sql.join(cursor!)})`))
-    .orderBy('fromAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(count)
-    .execute();
-
 /** Latest start first. The open absence is always on the first page, and only there. */
 export async function absencePage(
   db: Database,
@@ -114,14 +100,11 @@ export async function absencePage(
   employeeId: string,
   query: PageQuery,
 ): Promise<Page<AbsenceRequest>> {
-  const cursor = cursorOf(query, 2);
-  const limit = limitOf(query);
-  const [rows, [open]] = await Promise.all([
-    latestBefore(db, employeeId, cursor, limit + 1),
+  const [page, [open]] = await Promise.all([
+    sortedPage(selectAbsences(db).where('employeeId', '=', employeeId), query, ['fromAt', 'id'], 'desc'),
     openAbsences(read, employeeId),
   ]);
-  const page = pageOf(rows.map(absenceOf), limit, ({ fromAt, id }) => [fromAt, id]);
-  const items = cursor ? page.items.filter(({ id }) => id !== open?.id) : page.items;
-  if (!cursor && open && !items.some(({ id }) => id === open.id)) items.push(open);
+  const items = page.items.map(absenceOf).filter(({ id }) => !query.cursor || id !== open?.id);
+  if (!query.cursor && open && !items.some(({ id }) => id === open.id)) items.push(open);
   return { ...page, items: items.map(withoutMarks) };
 }

@@ -3,7 +3,7 @@ import { invalidInput, type CalendarDate, type Page } from '@timecard/domain';
 import type { Company } from '../companies/company';
 import { hasLeft } from '../companies/staff';
 import type { EmployeeRow } from '../companies/tables';
-import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { sortedPage, type PageQuery } from '../http/paging';
 import type { Services } from '../services';
 import { ENDS_BEFORE_START, STAFF_FIELDS } from './staff-record';
 
@@ -18,9 +18,7 @@ export async function listStaff(
   company: Company,
   query: PageQuery,
 ): Promise<Page<ListedEmployee>> {
-  const [after = ''] = cursorOf(query, 1) ?? [];
-  const limit = limitOf(query);
-  const rows = await db
+  const list = db
     .selectFrom('employees')
     .leftJoin('passwords', 'passwords.employeeId', 'employees.id')
     .select(['id', ...LISTED_FIELDS, 'passwords.employeeId as withPassword'])
@@ -31,19 +29,16 @@ export async function listStaff(
         .whereRef('invitations.employeeId', '=', 'employees.id')
         .as('invitedUntil'),
     )
-    .where('companyId', '=', company.id)
-    .where('employeeNumber', '>', after)
-    .orderBy('employeeNumber')
-    .limit(limit + 1)
-    .execute();
+    .where('companyId', '=', company.id);
+  const { items, nextCursor } = await sortedPage(list, query, ['employeeNumber']);
 
   const present = now();
-  const staff = rows.map(({ withPassword, invitedUntil, ...employee }): ListedEmployee => {
+  const staff = items.map(({ withPassword, invitedUntil, ...employee }): ListedEmployee => {
     if (hasLeft(employee.employmentEnd, company, present)) return { ...employee, account: 'left' };
     if (withPassword) return { ...employee, account: 'active' };
     return { ...employee, account: invitedUntil && invitedUntil > present ? 'invited' : 'not_invited' };
   });
-  return pageOf(staff, limit, ({ employeeNumber }) => [employeeNumber]);
+  return { items: staff, nextCursor };
 }
 
 /** Sets the last day on which someone can sign in, or with null takes it back. Their records stay. */

@@ -6,14 +6,14 @@ import {
   type ClaimStatus,
   type Page,
 } from '@timecard/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Company } from '../companies/company';
 import { findEmployee, NAME_COLUMNS, type EmployeeName } from '../companies/staff';
 import { rowSet } from '../db/bulk';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { sortedPage, type PageQuery } from '../http/paging';
 import { idTaken, type SoleWrite, type Write } from '../writes/write';
 import type { ExpenseTables } from './tables';
 
@@ -98,16 +98,7 @@ export class Claims<Row extends Claim> {
       .where('claims.status', '!=', 'draft') as unknown as Query<Row & EmployeeName>;
   }
 
-  private async latestFirst<Line extends Row>(rows: Query<Line>, query: PageQuery): Promise<Page<Line>> {
-    const cursor = cursorOf(query, 2);
-    const limit = limitOf(query);
-    const when = sql.ref(`claims.${this.when}`);
-    const rest = cursor ? rows.where(sql<SqlBool>`(${when}, claims.id) < (${sql.join(cursor)})`) : rows;
-    const lines = await rest
-      .orderBy(when, 'desc')
-      .orderBy('claims.id', 'desc')
-      .limit(limit + 1)
-      .execute();
-    return pageOf(lines as Line[], limit, (line) => [String(line[this.when]), line.id]);
+  private latestFirst<Line extends Row>(rows: Query<Line>, query: PageQuery): Promise<Page<Line>> {
+    return sortedPage(rows, query, [`claims.${this.when}`, 'claims.id'], 'desc');
   }
 }

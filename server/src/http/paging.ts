@@ -1,4 +1,5 @@
 import { checked, invalidInput, text, type Page } from '@timecard/domain';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { object } from 'yup';
 
 const DEFAULT_LIMIT = 100;
@@ -45,6 +46,33 @@ const cursorAt = (values: string[]): string => Buffer.from(values.join('\0')).to
 export function pageOf<Row>(rows: Row[], limit: number, sortValuesOf: (row: Row) => string[]): Page<Row> {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? cursorAt(sortValuesOf(items.at(-1)!)) : null };
+}
+
+/** One page of a query, sorted by text columns that it selects and that tell all its rows apart. */
+export async function sortedPage<Schema, Table extends keyof Schema, Row>(
+  list: SelectQueryBuilder<Schema, Table, Row>,
+  query: PageQuery,
+  columns: string[],
+  direction: 'asc' | 'desc' = 'asc',
+): Promise<Page<Row>> {
+  const limit = limitOf(query);
+  const last = cursorOf(query, columns.length);
+  const sorted = columns.map((column) => sql.ref(column));
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const rest = last ? list.where(sql<SqlBool>`(${sql.join(sorted)}) ${beyond} (${sql.join(last)})`) : list;
+  const rows = await sorted
+    .reduce((all, column) => all.orderBy(column, direction), rest)
+    .limit(limit + 1)
+    .execute();
+  const names = columns.map((column) => column.split('.').pop() as keyof Row);
+  return pageOf(rows as Row[], limit, (row) => names.map((name) => String(row[name])));
+}
+
+/** The row number that the last page ended on, for a list ordered by one. */
+export function serialCursorOf(query: PageQuery): number | undefined {
+  const [last] = cursorOf(query, 1) ?? [];
+  if (last !== undefined && !/^\d{1,15}$/.test(last)) throw badCursor();
+  return last === undefined ? undefined : Number(last);
 }
 
 /** A list short enough to need no paging. */

@@ -40,7 +40,8 @@ export async function completeReport(
     storedReport(write, period),
     read(openEntry, { employeeId: employee.id }),
   ]);
-  if (period.end < employee.employmentStart && report.entries.length === 0) {
+  const isUntouched = report.row.status === 'open' && report.entries.length === 0;
+  if (period.end < employee.employmentStart && isUntouched) {
     throw beforeEmployment('id', employee.employmentStart);
   }
   const entries = [...report.entries.filter(({ outAt }) => outAt !== null), ...open];

@@ -16,7 +16,7 @@ import {
 import { daysKey, firstEntry, shiftsOnDays } from '../clock/queries';
 import type { Account } from '../companies/staff';
 import { badCursor, cursorOf, limitOf, pageOf, wholeList, type PageQuery } from '../http/paging';
-import { storedPeriods, untouchedPeriod } from './queries';
+import { firstReport, storedPeriods, untouchedPeriod } from './queries';
 import { currentRangeOf, ownerOf, type View } from './reports';
 import type { PeriodRow } from './tables';
 
@@ -49,11 +49,11 @@ async function summaryOf(
   };
 }
 
-/** The employment's first day, or an earlier entry's, should HR have moved that day. */
-async function firstDayOf(view: View): Promise<CalendarDate> {
-  const [first] = await view.read(firstEntry, { employeeId: view.employee.id });
-  const firstDay = earliest(view.employee.employmentStart, currentRangeOf(view).start);
-  return earliest(firstDay, first?.date ?? firstDay);
+/** That day, or an earlier one with an entry or a report: HR may have moved the employment's start. */
+async function firstDayOf(view: View, day: CalendarDate): Promise<CalendarDate> {
+  const key = { employeeId: view.employee.id };
+  const [[entry], [report]] = await Promise.all([view.read(firstEntry, key), view.read(firstReport, key)]);
+  return [currentRangeOf(view).start, entry?.date ?? day, report?.start ?? day].reduce(earliest, day);
 }
 
 async function rowsOf({ read, employee }: View, periods: DateRange[]): Promise<PeriodRow[]> {
@@ -76,7 +76,7 @@ export async function periodPage(view: View, query: PageQuery): Promise<Page<Tim
     ? periodBefore(periodOf(lastStart, periodLength), periodLength)
     : currentRangeOf(view);
   const limit = limitOf(query, PERIODS_A_PAGE);
-  const periods = periodsBack(view, newest, await firstDayOf(view), limit + 1);
+  const periods = periodsBack(view, newest, await firstDayOf(view, view.employee.employmentStart), limit + 1);
   const { items, nextCursor } = pageOf(periods, limit, ({ start }) => [start]);
   const rows = await rowsOf(view, items);
   const summaries = await Promise.all(items.map((period, index) => summaryOf(view, period, rows[index]!)));
@@ -89,7 +89,7 @@ export const firstReportDayOf = ({ employee, company }: Account): CalendarDate =
 
 export async function duePeriods(view: View): Promise<Page<TimePeriod>> {
   const dates = { today: view.company.calendar.dateOf(view.now), accountCreatedOn: firstReportDayOf(view) };
-  const periods = periodsBack(view, currentRangeOf(view), await firstDayOf(view));
+  const periods = periodsBack(view, currentRangeOf(view), await firstDayOf(view, dates.accountCreatedOn));
   const rows = await rowsOf(view, periods);
   const summaries = await Promise.all(
     periods.flatMap((period, index) =>

@@ -8,12 +8,12 @@ import {
   type PeriodStatus,
   type TimePeriod,
 } from '@timecard/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
-import { daysKey, shiftsOnDays } from '../clock/queries';
+import { daysKey, selectEntriesOnDays, shiftsOnDays } from '../clock/queries';
 import type { Company } from '../companies/company';
 import { EMPLOYEE_COLUMNS, NAME_COLUMNS, nameOf, type Employee, type EmployeeName } from '../companies/staff';
-import { cursorOf, limitOf, pageOf, type PageQuery } from '../http/paging';
+import { sortedPage, type PageQuery } from '../http/paging';
 import type { Services } from '../services';
 import { firstReportDayOf } from './lists';
 import { periodRowOf } from './queries';
@@ -52,23 +52,28 @@ async function lineOf(
   };
 }
 
-/** Everyone who was employed in a period or has a report for it, by employee number. */
+/** Everyone who was employed in a period, or has a report or time in it, by employee number. */
 export async function reportsIn(
   services: Services,
   company: Company,
   period: DateRange,
   query: PageQuery & { status?: PeriodStatus },
 ): Promise<Page<ReportLine>> {
-  const [after = ''] = cursorOf(query, 1) ?? [];
-  const limit = limitOf(query);
-  const staff = await services.db
+  const { start, end, after, before } = daysKey('', period);
+  const days = { start: sql.val(start), end: sql.val(end), after: sql.val(after), before: sql.val(before) };
+  const firstEntry = selectEntriesOnDays(services.db, {
+    ...days,
+    employeeId: sql.ref<string>('employees.id'),
+  })
+    .select('inAt')
+    .limit(sql.lit(1));
+  const staff = services.db
     .selectFrom('employees')
     .leftJoin('periods', (join) =>
       join.onRef('employeeId', '=', 'employees.id').on('start', '=', period.start),
     )
     .select([...EMPLOYEE_COLUMNS, ...NAME_COLUMNS])
     .where('companyId', '=', company.id)
-    .where('employeeNumber', '>', after)
     .where(({ or, and, eb }) =>
       or([
         eb('status', 'is not', null),
@@ -76,13 +81,11 @@ export async function reportsIn(
           eb('employmentStart', '<=', period.end),
           or([eb('employmentEnd', 'is', null), eb('employmentEnd', '>=', period.start)]),
         ]),
+        eb(firstEntry, 'is not', null),
       ]),
     )
-    .$if(query.status !== undefined, (all) => all.where(sql`coalesce(status, 'open')`, '=', query.status))
-    .orderBy('employeeNumber')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = pageOf(staff, limit, ({ employeeNumber }) => [employeeNumber]);
+    .$if(query.status !== undefined, (all) => all.where(sql`coalesce(status, 'open')`, '=', query.status));
+  const { items, nextCursor } = await sortedPage(staff, query, ['employeeNumber']);
   return {
     items: await Promise.all(items.map((employee) => lineOf(services, company, employee, period))),
     nextCursor,
@@ -95,21 +98,17 @@ export async function reopenRequests(
   company: Company,
   query: PageQuery,
 ): Promise<Page<ReportLine>> {
-  const cursor = cursorOf(query, 3) ?? ['', '', ''];
-  const limit = limitOf(query);
-  const requests = await services.db
+  const requests = services.db
     .selectFrom('periods')
     .innerJoin('employees', 'employees.id', 'employeeId')
     .select([...EMPLOYEE_COLUMNS, ...NAME_COLUMNS, 'start', 'reopenRequestedAt'])
     .where('companyId', '=', company.id)
-    .where('reopenRequestedAt', 'is not', null)
-    .where(sql<SqlBool>`("reopenRequestedAt", "employeeId", start) > (${sql.join(cursor)})`)
-    .orderBy('reopenRequestedAt')
-    .orderBy('employeeId')
-    .orderBy('start')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = pageOf(requests, limit, (row) => [row.reopenRequestedAt!, row.id, row.start]);
+    .where('reopenRequestedAt', 'is not', null);
+  const { items, nextCursor } = await sortedPage(requests, query, [
+    'reopenRequestedAt',
+    'employees.id',
+    'start',
+  ]);
   const lines = items.map((row) =>
     lineOf(services, company, row, periodOf(row.start, company.settings.periodLength)),
   );

@@ -6,6 +6,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '@timecard/domain';
+import { sql } from 'kysely';
 
 import { lookup, type Read } from '../db/lookups';
 import type { Write } from '../writes/write';
@@ -18,6 +19,15 @@ const periodsStarting = lookup(['employeeId', 'start', 'end'], (db, { employeeId
     .where('employeeId', '=', employeeId)
     .where('start', '>=', start)
     .where('start', '<=', end),
+);
+
+export const firstReport = lookup(['employeeId'], (db, { employeeId }) =>
+  db
+    .selectFrom('periods')
+    .select('start')
+    .where('employeeId', '=', employeeId)
+    .orderBy('start')
+    .limit(sql.lit(1)),
 );
 
 /** What is stored of the periods that start on these days. */

@@ -4,8 +4,7 @@ import type { InferType } from 'yup';
 import type { Company } from '../companies/company';
 import { NAME_COLUMNS, type EmployeeName } from '../companies/staff';
 import type { Database } from '../db/database';
-import { limitOf, pageOf, pageQuery } from '../http/paging';
-import { serialCursorOf } from '../http/serial-cursor';
+import { limitOf, pageOf, pageQuery, serialCursorOf } from '../http/paging';
 import { PROFILE_CHANGE } from './store';
 
 export const profileChangeQuery = pageQuery.shape({ since: calendarDate() });
