@@ -87,7 +87,7 @@ test.describe('in mid September', () => {
     await fillIn(page, { Date: '' });
     await fillIn(page, { Date: '0002-09-15' });
     await app.tap('Save');
-    await expect(app.text(/^Must be a real date/)).toBeVisible();
+    await expect(app.text('This is too far from today. Check the year.')).toBeVisible();
     await fillIn(page, { Date: '2026-09-15' });
     await save(app);
     await expectMinutes(employee, 660);

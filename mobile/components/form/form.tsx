@@ -44,7 +44,7 @@ function useRevealedAtFault(atFault: boolean): RefObject<View | null> {
   return view;
 }
 
-interface FieldState<Value> {
+export interface FieldState<Value> {
   value: Value;
   setValue: (value: Value) => void;
   /** Lets the field's error show before the form is submitted. */

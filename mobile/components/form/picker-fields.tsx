@@ -20,6 +20,7 @@ import { SwitchRow } from '../list-row';
 import { Text } from '../text';
 import { FieldFrame, FieldRow, type FieldProps } from './field-row';
 import { useFormField } from './form';
+import { useDateField } from './use-date-field';
 
 interface PickedProps {
   label: string;
@@ -135,12 +136,20 @@ export function ClearButton({ label, onPress }: { label: string; onPress: () => 
 interface DateFieldProps extends FieldProps, DateLimits, Pick<WhenProps, 'placeholder' | 'suggested'> {
   /** Offers to empty it again. */
   optional?: boolean;
+  /** Takes dates from as far back as a birth. */
+  longAgo?: boolean;
 }
 
 /** Holds `YYYY-MM-DD`, or an empty string. */
 export function DateField(props: DateFieldProps): ReactNode {
-  const { name, hint, optional, icon = 'calendar', ...row } = props;
-  const { value, setValue, touch, error, anchor } = useFormField<string>(name);
+  const { name, hint, optional, longAgo, icon = 'calendar', ...row } = props;
+  const {
+    enteredDate: value,
+    setValue,
+    touch,
+    error,
+    anchor,
+  } = useDateField<CalendarDate>(name, { dateOf: (date) => date, longAgo });
   const onChange = (next: string): void => {
     setValue(next);
     touch();

@@ -17,8 +17,9 @@ import { SPACE } from '@/theme';
 
 import { FilterPills } from '../filter-pills';
 import { FieldFrame, type FieldProps } from './field-row';
-import { useFormField } from './form';
+
 import { ClearButton, WhenRow, type DateLimits } from './picker-fields';
+import { useDateField } from './use-date-field';
 
 interface Props extends FieldProps, DateLimits {
   calendar: Calendar;
@@ -43,13 +44,16 @@ export function TypedTimeField(props: Props): ReactNode {
     return instant instanceof Refusal ? instant.words[language] : undefined;
   };
 
-  const { value, setValue, touch, error, anchor } = useFormField<TypedTime>(name, faultOf);
+  const { value, enteredDate, setValue, touch, error, anchor } = useDateField<TypedTime>(name, {
+    dateOf: ({ date }) => date,
+    validate: faultOf,
+  });
   const change = (part: Partial<TypedTime>): void => {
-    setValue({ date: value.date, time: value.time, ...part });
+    setValue({ date: enteredDate, time: value.time, ...part });
     touch();
   };
   const { date, time } = dated(value);
-  const whole = date !== '' && time !== '';
+  const whole = date !== '' && time !== '' && enteredDate === value.date;
   const repeated = whole && calendar.instantsAt(date, time).length > 1;
   const message = (whole ? faultOf(value) : undefined) ?? error;
   const state = { disabled, invalid: message !== undefined };
@@ -63,7 +67,7 @@ export function TypedTimeField(props: Props): ReactNode {
             mode="date"
             icon={icon ?? 'calendar'}
             label={t('common.form.dateOf', { label })}
-            value={value.date}
+            value={enteredDate}
             onChange={(next) => change({ date: next })}
           />
         )}

@@ -1,8 +1,5 @@
 import {
-  FIRST_YEAR,
   instantOfTyped,
-  isWithin,
-  LAST_YEAR,
   startOfMinute,
   typedOf,
   type AbsenceEdit,
@@ -55,24 +52,21 @@ export function valuesOf(absence: AbsenceRequest, calendar: Calendar, today: Cal
 export const isOpenEnded = ({ openEnded }: AbsenceValues, reason: AbsenceReason | undefined): boolean =>
   openEnded && !reason?.requiresDates;
 
-export const isWithinCalendar = (date: CalendarDate): boolean =>
-  isWithin(date, { start: `${FIRST_YEAR}-01-02`, end: `${LAST_YEAR}-12-30` });
-
 function startOf({ from, wholeDays }: AbsenceValues, calendar: Calendar): Instant | undefined {
-  if (!isWithinCalendar(from.date)) return undefined;
+  if (from.date === '') return undefined;
   if (wholeDays) return calendar.startOfDay(from.date);
   return from.time === '' ? undefined : instantOfTyped(from, calendar);
 }
 
 function endOf({ to, wholeDays }: AbsenceValues, calendar: Calendar): Instant | undefined {
-  if (!isWithinCalendar(to.date)) return undefined;
+  if (to.date === '') return undefined;
   return wholeDays || to.time === '' ? calendar.endOfDay(to.date) : instantOfTyped(to, calendar);
 }
 
 type Request = Pick<AbsenceRequest, 'reasonCode' | 'partDayPercent' | 'comment'> &
   Pick<AbsenceEdit, 'fromAt' | 'toAt'>;
 
-/** Leaves out a time that is missing or outside the calendar, and ignores the fields that the reason hides. */
+/** Leaves out a time that is missing, and ignores the fields that the reason hides. */
 export const requestOf = (
   values: AbsenceValues,
   reason: AbsenceReason | undefined,

@@ -28,14 +28,8 @@ export interface EntryFields {
   comment: string;
 }
 
-const realDate = calendarDate().required();
-
 /** The two times are checked by their own fields. */
-export const entryFieldsSchema = object({ date: realDate, endDate: calendarDate(), comment: text() });
-
-/** A browser's date field reports each half-typed year, and its address bar can hold anything. */
-export const isRealDate = (date: string | undefined): date is CalendarDate =>
-  realDate.isValidSync(date, { strict: true });
+export const entryFieldsSchema = object({ date: calendarDate().required(), comment: text() });
 
 export function blankFields(date: CalendarDate): EntryFields {
   return { date, start: { date, time: '' }, end: { date, time: '' }, endDate: '', comment: '' };
@@ -49,14 +43,9 @@ export function fieldsOf({ inAt, outAt, comment }: EntryValues, calendar: Calend
   return { ...fields, end, endDate: end.date === endDateOf(start, end.time) ? '' : end.date };
 }
 
-/** Empty while the date that it depends on is not a real one. */
-export const startDayOf = ({ date }: EntryFields): CalendarDate => (isRealDate(date) ? date : '');
-
-export function endDayOf(fields: EntryFields, time: TimeOfDay): CalendarDate {
-  if (fields.endDate !== '') return isRealDate(fields.endDate) ? fields.endDate : '';
-  const date = startDayOf(fields);
-  return date && endDateOf({ date, time: fields.start.time }, time);
-}
+/** Empty while the date that it depends on is. */
+export const endDayOf = ({ date, start, endDate }: EntryFields, time: TimeOfDay): CalendarDate =>
+  endDate || (date && endDateOf({ date, time: start.time }, time));
 
 /** What the fields stand for, or undefined while a time is missing or unclear. */
 export function valuesOf(fields: EntryFields, calendar: Calendar): EntryValues | undefined {
@@ -66,7 +55,7 @@ export function valuesOf(fields: EntryFields, calendar: Calendar): EntryValues |
     return instant instanceof Refusal ? undefined : instant;
   };
   const { start, end, comment } = fields;
-  const inAt = instantOf(start, startDayOf(fields));
+  const inAt = instantOf(start, fields.date);
   const outAt = end.time === '' ? null : instantOf(end, endDayOf(fields, end.time));
   return inAt === undefined || outAt === undefined ? undefined : { inAt, outAt, comment };
 }

@@ -26,7 +26,6 @@ import {
   blankValues,
   changesOf,
   isOpenEnded,
-  isWithinCalendar,
   requestOf,
   valuesOf,
   type AbsenceValues,
@@ -65,7 +64,6 @@ export function AbsenceForm({
 
   const dateFault = (date: CalendarDate, notBefore: CalendarDate = date): string | undefined => {
     if (date === '') return REQUIRED[language];
-    if (!isWithinCalendar(date)) return t('absence.form.checkYear');
     // The day before the first would end at the very instant of the start, which the rule lets through.
     return date < notBefore ? absenceEndsBeforeStart().words[language] : undefined;
   };

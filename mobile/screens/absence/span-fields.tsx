@@ -2,7 +2,7 @@ import type { AbsenceReason } from '@timecard/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { DateField, RowGroup, SwitchField, TypedTimeField, type FormHandle } from '@/components';
-import { isOpenEnded, isWithinCalendar, type AbsenceValues } from '@/features/absence/form-values';
+import { isOpenEnded, type AbsenceValues } from '@/features/absence/form-values';
 import { useCalendar } from '@/features/settings/hooks';
 import { useT } from '@/i18n';
 
@@ -20,7 +20,7 @@ export function SpanFields({ form: { values, formik }, reason }: Props): ReactNo
   const min = from.date || undefined;
 
   const keepEndAfter = useEffectEvent((firstDay: string) => {
-    if (formik.dirty && isWithinCalendar(firstDay) && to.date < firstDay)
+    if (formik.dirty && to.date < firstDay)
       void formik.setFieldValue('to', { date: firstDay, time: to.time });
   });
   useEffect(() => keepEndAfter(from.date), [from.date]);

@@ -28,7 +28,12 @@ function ChildList({ profile }: SectionProps): ReactNode {
       save={(items) => save('children', { items })}
     >
       <ProfileField name="name" label={t('profile.relative.name')} icon="user" autoCapitalize="words" />
-      <DateField name="birthDate" label={t('profile.personal.birthDate')} placeholder={t('common.add')} />
+      <DateField
+        longAgo
+        name="birthDate"
+        label={t('profile.personal.birthDate')}
+        placeholder={t('common.add')}
+      />
     </RelativeList>
   );
 }

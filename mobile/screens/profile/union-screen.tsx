@@ -30,6 +30,7 @@ function UnionForm({ title, profile: { union } }: SectionProps): ReactNode {
           label={t('profile.union.memberSince')}
           placeholder={t('common.add')}
           suggested={today}
+          longAgo
           optional
         />
       </RowGroup>

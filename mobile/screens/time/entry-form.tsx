@@ -22,7 +22,7 @@ import { useAccount } from '@/features/session/context';
 import { useSettings } from '@/features/settings/hooks';
 import { ZoneNote } from '@/features/settings/zone-note';
 import { changeEntry, dropEntry } from '@/features/time/clock-actions';
-import { endDayOf, startDayOf } from '@/features/time/entry-fields';
+import { endDayOf } from '@/features/time/entry-fields';
 import { useReport, useTimeBook, useToday } from '@/features/time/hooks';
 import { useNow } from '@/hooks/use-now';
 
@@ -98,7 +98,7 @@ export function EntryForm(subject: EntrySubject): ReactNode {
           label={t('time.entry.start')}
           icon="clockIn"
           calendar={calendar}
-          dateFor={() => startDayOf(fields)}
+          dateFor={() => fields.date}
         />
         <TypedTimeField
           name="end"
@@ -110,16 +110,10 @@ export function EntryForm(subject: EntrySubject): ReactNode {
           placeholder={mayStayOpen ? t('time.entry.noEnd') : undefined}
         />
         {fields.endDate !== '' ? (
-          <DateField
-            name="endDate"
-            label={t('time.entry.endDate')}
-            min={startDayOf(fields)}
-            max={today}
-            optional
-          />
+          <DateField name="endDate" label={t('time.entry.endDate')} min={fields.date} max={today} optional />
         ) : (
           fields.end.time !== '' &&
-          startDayOf(fields) < today && (
+          fields.date < today && (
             <Button
               variant="plain"
               size="small"

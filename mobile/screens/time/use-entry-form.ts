@@ -71,11 +71,7 @@ export function useEntryForm({ date, entry, forgotten }: EntrySubject): EntryFor
   const form = useForm({
     initialValues,
     schema: entryFieldsSchema,
-    toInput: (fields) => ({
-      ...fields,
-      date: fields.date || undefined,
-      endDate: fields.endDate || undefined,
-    }),
+    toInput: (fields) => ({ ...fields, date: fields.date || undefined }),
     fieldNames: { inAt: 'start', outAt: 'end' },
     async onSubmit(fields) {
       await save(valuesOf(fields, calendar)!);

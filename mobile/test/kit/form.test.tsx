@@ -124,3 +124,31 @@ test('a skipped time is explained, and a repeated one asked about', async () => 
   await press('Save');
   expect(save).toHaveBeenCalledWith(expect.objectContaining({ start: '2026-10-25T01:30:00.000Z' }));
 });
+
+test.each([
+  ['Day', '9999-12-31'],
+  ['Start date', '0020-09-14'],
+])('a year out of range in "%s" stops the save until it is corrected', async (label, date) => {
+  await type('Name', 'Åsa');
+  await pickDate(label, date);
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Check the year/);
+  expect(save).not.toHaveBeenCalled();
+
+  await pickDate(label, '2026-09-14');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await press('Save');
+  expect(save).toHaveBeenCalledWith(expect.objectContaining({ start: '2026-09-14T06:00:00.000Z' }));
+});
+
+test("a redraw leaves an open picker alone, or Android's dialog would jump back to where it began", async () => {
+  await press('Day');
+  const watchedByAndroid = () => {
+    const { onValueChange, onDismiss, value } = screen.getByTestId('Day picker').props;
+    return [onValueChange, onDismiss, value.getTime()];
+  };
+  const before = watchedByAndroid();
+  jest.setSystemTime(Date.now() + 86_400_000);
+  await type('Name', 'Åsa');
+  expect(watchedByAndroid()).toEqual(before);
+});

@@ -106,7 +106,6 @@ export const absence = {
     submit: 'Submit request',
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved',
-    checkYear: 'This is too far from today. Check the year.',
     locked: 'This request can no longer be edited',
   },
   decided: 'Absence {{status}}',

@@ -24,6 +24,7 @@ export const common = {
     timeOf: '{{label}} time',
     firstOccurrence: 'The first {{time}}',
     secondOccurrence: 'The second {{time}}',
+    checkYear: 'This is too far from today. Check the year.',
     notSaved: 'Not saved',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you have entered has not been saved.',

@@ -107,7 +107,6 @@ export const absence: typeof english = {
     submit: 'Skicka in ansökan',
     saveDraft: 'Spara utkast',
     draftSaved: 'Utkastet är sparat',
-    checkYear: 'Datumet ligger för långt från i dag. Kontrollera året.',
     locked: 'Ansökan kan inte längre ändras',
   },
   decided: 'Frånvaro {{status}}',

@@ -26,6 +26,7 @@ export const common: typeof english = {
     timeOf: '{{label}}, tid',
     firstOccurrence: 'Första {{time}}',
     secondOccurrence: 'Andra {{time}}',
+    checkYear: 'Datumet ligger för långt från i dag. Kontrollera året.',
     notSaved: 'Inte sparat',
     discardTitle: 'Vill du slänga ändringarna?',
     discardMessage: 'Det du har fyllt i är inte sparat.',
