@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
   },
-  small: { paddingHorizontal: SPACE.md },
+  small: { minWidth: 64, paddingHorizontal: SPACE.md },
   regular: { minHeight: 50 },
   large: { minHeight: 60 },
   label: { flexShrink: 1 },

@@ -19,11 +19,13 @@ interface RowProps {
 
 /** A line of a list or a menu, for a `RowGroup`. */
 export function ListRow({ title, detail, icon, tone, trailing, onPress }: RowProps): ReactNode {
+  const { cramped } = useTheme();
   const content = (
     <>
-      {icon && <IconBadge name={icon} tone={tone} />}
+      {' '}
+      {icon && !cramped && <IconBadge name={icon} tone={tone} />}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, cramped && styles.wholeLine]}>
           <Text variant="strong">{title}</Text>
           {detail ? (
             <Text variant="small" color="muted">
@@ -51,7 +53,7 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
 }
 
 export function SwitchRow({ title, detail, icon, value, onChange, disabled }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, cramped } = useTheme();
   // The browser's switch takes its thumb's colour from a prop of its own.
   const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader };
   return (
@@ -64,7 +66,7 @@ export function SwitchRow({ title, detail, icon, value, onChange, disabled }: Sw
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} />}
+      {icon && !cramped && <Icon name={icon} />}
       <View style={styles.switchWords}>
         <Text>{title}</Text>
         {detail ? (
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xs,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  wholeLine: { flexBasis: '100%' },
   switchWords: { flex: 1 },
   switch: { pointerEvents: 'none' },
 });

@@ -45,6 +45,8 @@ const useStyles = themedStyles((colors) => ({
     ...PAGE_COLUMN,
     flexShrink: 1,
     backgroundColor: colors.page,
+    // In the dark theme the dimmed page behind it has nearly the same colour.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
   },

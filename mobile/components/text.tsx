@@ -23,7 +23,8 @@ export const Text = memo(function Text(props: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <PlainText
-      maxFontSizeMultiplier={2}
+      // The largest type needs less help, and a sum in it has to fit on a line.
+      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[

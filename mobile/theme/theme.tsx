@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -9,17 +9,25 @@ export type ThemeChoice = (typeof THEME_CHOICES)[number];
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: Colors;
+  /** The text is so large for the screen that decoration and columns give way to it. */
+  cramped: boolean;
 }
 
-const LIGHT: Theme = { scheme: 'light', colors: LIGHT_COLORS };
-const DARK: Theme = { scheme: 'dark', colors: DARK_COLORS };
+// The screen's width in points of text: a 390-point phone reaches it at 150%.
+const CRAMPED_WIDTH = 260;
 
-const ThemeContext = createContext(LIGHT);
+const ThemeContext = createContext<Theme>({ scheme: 'light', colors: LIGHT_COLORS, cramped: false });
 
 export function ThemeProvider({ choice, children }: { choice: ThemeChoice; children: ReactNode }): ReactNode {
   const phoneScheme = useColorScheme();
-  const scheme = choice === 'system' ? phoneScheme : choice;
-  return <ThemeContext value={scheme === 'dark' ? DARK : LIGHT}>{children}</ThemeContext>;
+  const { width, fontScale } = useWindowDimensions();
+  const isDark = (choice === 'system' ? phoneScheme : choice) === 'dark';
+  const cramped = width / fontScale <= CRAMPED_WIDTH;
+  const theme = useMemo<Theme>(
+    () => ({ scheme: isDark ? 'dark' : 'light', colors: isDark ? DARK_COLORS : LIGHT_COLORS, cramped }),
+    [isDark, cramped],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export const useTheme = (): Theme => useContext(ThemeContext);

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { SPACE } from '@/theme';
+import { SPACE, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
@@ -19,14 +19,21 @@ export interface FieldProps {
 interface RowProps extends Pick<FieldProps, 'label' | 'icon'> {
   invalid?: boolean;
   trailing?: ReactNode;
+  /** Keeps the icon by the first line of a value that has several. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 /** A leading icon, and a small label above the value. Also shows values that can't be edited. */
-export function FieldRow({ label, icon, invalid, trailing, children }: RowProps): ReactNode {
+export function FieldRow({ label, icon, invalid, trailing, tall, children }: RowProps): ReactNode {
+  const { cramped } = useTheme();
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} color={invalid ? 'danger' : 'primary'} />}
+      {icon && !cramped && (
+        <View style={tall && styles.firstLine}>
+          <Icon name={icon} color={invalid ? 'danger' : 'primary'} />
+        </View>
+      )}
       <View style={styles.body}>
         <Text variant="caption" color={invalid ? 'danger' : 'muted'}>
           {label}
@@ -47,7 +54,8 @@ interface FrameProps extends Pick<FieldProps, 'hint' | 'icon'> {
 /** A field's control, with its error or its hint under it. */
 export function FieldFrame({ ref, error, hint, icon, children }: FrameProps): ReactNode {
   useAnnouncement(error);
-  const note = [styles.note, icon && styles.noteAfterIcon];
+  const { cramped } = useTheme();
+  const note = [styles.note, icon && !cramped && styles.noteAfterIcon];
   return (
     <View ref={ref} collapsable={false}>
       {children}
@@ -73,6 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: SPACE.lg,
   },
+  firstLine: { alignSelf: 'flex-start', marginTop: 10 },
   body: { flex: 1, gap: 2 },
   note: { marginTop: -SPACE.xs, paddingBottom: SPACE.md, paddingHorizontal: SPACE.lg },
   noteAfterIcon: { paddingLeft: SPACE.lg + 22 + SPACE.md },

@@ -33,6 +33,7 @@ export function TextField({ name, label, icon, hint, disabled, suffix, ...option
           label={label}
           icon={icon}
           invalid={error !== undefined}
+          tall={options.multiline}
           trailing={suffix ? <Text color="muted">{suffix}</Text> : null}
         >
           <TextInput

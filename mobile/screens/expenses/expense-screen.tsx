@@ -1,5 +1,6 @@
 import { formatDate, formatMoney, type Expense } from '@timecard/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, FieldRow, Row, RowGroup, Text } from '@/components';
 import { expenseList } from '@/features/expenses/queued-expenses';
@@ -21,7 +22,7 @@ function ExpenseDetails({ expense }: { expense: Shown<Expense> }): ReactNode {
     <>
       <Card>
         <Row spread>
-          <Text variant="display" numeric>
+          <Text variant="display" numeric style={styles.sum}>
             {formatMoney(amount, currency, language)}
           </Text>
           <ClaimChip claim={expense} />
@@ -72,3 +73,5 @@ export function ExpenseScreen({ route }: RouteProps<'Expense'>): ReactNode {
 }
 
 export const ScanReceiptScreen = (): ReactNode => <ExpenseForm beginsWithScan />;
+
+const styles = StyleSheet.create({ sum: { flexShrink: 1 } });

@@ -45,10 +45,17 @@ interface Props {
 
 function DayCardView({ day, onOpen }: Props): ReactNode {
   const styles = useStyles();
-  const { tones } = useTheme().colors;
+  const {
+    colors: { tones },
+    cramped,
+  } = useTheme();
   const tint = day.tone && { backgroundColor: tones[day.tone].tint, borderColor: tones[day.tone].edge };
   return (
-    <Tappable aria-label={day.label} onPress={() => onOpen(day.date)} style={[styles.card, tint]}>
+    <Tappable
+      aria-label={day.label}
+      onPress={() => onOpen(day.date)}
+      style={[styles.card, tint, cramped && styles.wrapping]}
+    >
       <View style={[styles.date, day.isToday && styles.today]}>
         <Text variant="badge" color={day.isToday ? 'onInk' : 'muted'}>
           {day.weekday}
@@ -62,7 +69,7 @@ function DayCardView({ day, onOpen }: Props): ReactNode {
           <Line key={index} line={line} failed={day.tone === 'danger'} />
         ))}
       </View>
-      <View style={styles.sums}>
+      <View style={cramped ? styles.sumsBelow : styles.sums}>
         {day.total ? (
           <Text variant="label" numeric style={styles.sum}>
             {day.total}
@@ -102,5 +109,7 @@ const useStyles = themedStyles((colors) => ({
   remark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinking: { flexShrink: 1 },
   sums: { maxWidth: '36%' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  sumsBelow: { flexBasis: '100%' },
   sum: { textAlign: 'right' },
 }));
