@@ -21,3 +21,4 @@ export { StatusChip } from './status-chip';
 export { Tappable } from './tappable';
 export { Text } from './text';
 export { showToast } from './toast';
+export { useBottomBarLayout } from './toast-clearance';

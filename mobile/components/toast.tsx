@@ -3,9 +3,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { CARD_SHADOW, SPACE, TAB_BAR_HEIGHT, type Tone } from '@/theme';
+import { CARD_SHADOW, SPACE, type Tone } from '@/theme';
 
 import { Notice } from './notice';
+import { useToastClearance } from './toast-clearance';
 
 /** A passing word that something is done. What must be read or acted on belongs in a `Notice`. */
 export function showToast(message: string, tone: Tone = 'success'): void {
@@ -25,24 +26,18 @@ const LAYOUTS: ToastConfig = {
   ),
 };
 
+const TOAST = (
+  <Toast config={LAYOUTS} type="notice" position="bottom" swipeable={false} bottomOffset={SPACE.md} />
+);
+
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={styles.layer}>
-      <Toast
-        config={LAYOUTS}
-        type="notice"
-        position="bottom"
-        swipeable={false}
-        bottomOffset={bottom + TAB_BAR_HEIGHT + SPACE.xl}
-      />
-    </View>
-  );
+  const bottom = Math.max(useSafeAreaInsets().bottom, useToastClearance());
+  return <View style={[styles.layer, { bottom }]}>{TOAST}</View>;
 }
 
 const styles = StyleSheet.create({
   // Taps go through a toast, so it never stands in the way of a button.
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
   place: { width: '100%', maxWidth: 420, paddingHorizontal: SPACE.lg, pointerEvents: 'none' },
   raised: { borderRadius: SPACE.md, boxShadow: CARD_SHADOW },
 });

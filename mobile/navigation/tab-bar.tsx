@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Tappable, Text, type IconName } from '@/components';
+import { Icon, Tappable, Text, useBottomBarLayout, type IconName } from '@/components';
 import { useT } from '@/i18n';
 import { UnsentBanner } from '@/screens/unsent/unsent-banner';
 import { hapticTick } from '@/services/haptics';
@@ -22,7 +22,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const t = useT();
   const styles = useStyles();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      onLayout={useBottomBarLayout()}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_COLUMN, SPACE, themedStyles } from '@/theme';
 
+import { useBottomBarLayout } from '../toast-clearance';
 import { Header, type HeaderProps } from './header';
 import { ScrollArea } from './scroll-area';
 
@@ -17,6 +18,15 @@ export interface ScreenProps extends HeaderProps {
   /** Turns on pull to refresh. */
   onRefresh?: () => unknown;
   children: ReactNode;
+}
+
+function Footer({ bottomInset, children }: { bottomInset: number; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View onLayout={useBottomBarLayout()} style={[styles.footer, { paddingBottom: bottomInset }]}>
+      <View style={styles.footerColumn}>{children}</View>
+    </View>
+  );
 }
 
 /** The frame of every screen. Outside the tabs it has a back arrow. */
@@ -39,11 +49,7 @@ export function Screen({ footer, scroll = true, onRefresh, children, ...header }
         ) : (
           <View style={[styles.fill, { paddingBottom: bodyInset }]}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <View style={styles.footerColumn}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
