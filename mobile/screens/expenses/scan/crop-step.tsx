@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Row, Screen, Text } from '@/components';
 import { fitted, WHOLE_PHOTO, type Frame } from '@/features/expenses/crop';
 import { useT } from '@/i18n';
+import type { Navigation } from '@/navigation/routes';
 import type { Photo, Size } from '@/services/photos';
 import { PAGE_COLUMN, SPACE } from '@/theme';
 
@@ -21,6 +23,12 @@ interface Props {
 export function CropStep({ photo, frame, busy, onFrame, onTurn, onDone }: Props): ReactNode {
   const t = useT();
   const [room, setRoom] = useState<Size>();
+  const navigation = useNavigation<Navigation>();
+  // On iOS a grip that is dragged to the right would be taken for the swipe that goes back.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
   const tool = { variant: 'plain', size: 'small', disabled: busy } as const;
   return (
     <Screen
