@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Image, View, type ImageLoadEvent } from 'react-native';
 
 import { Icon, IconBadge, QueryState, Sheet, Tappable, Text } from '@/components';
 import type { Receipt } from '@/features/expenses/claim-actions';
@@ -14,19 +14,17 @@ function WholeReceipt({ uri }: { uri: string }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [aspectRatio, setAspectRatio] = useState(3 / 4);
-  useEffect(() => {
-    Image.getSize(
-      uri,
-      (width, height) => setAspectRatio(width / height),
-      () => undefined,
-    );
-  }, [uri]);
+  const fit = (width: number, height: number): void => setAspectRatio(width / height);
+  // Android's `getSize` takes no `data:` address, and a browser's load event gives no size.
+  const onLoad = ({ nativeEvent: { source } }: ImageLoadEvent): void =>
+    source ? fit(source.width, source.height) : Image.getSize(uri, fit, () => undefined);
   return (
     <Image
       source={{ uri }}
       alt={t('expenses.receipt.title')}
       accessibilityLabel={t('expenses.receipt.title')}
       resizeMode="contain"
+      onLoad={onLoad}
       style={[styles.whole, { aspectRatio }]}
     />
   );
