@@ -38,11 +38,12 @@ export function useDialog(): Ask {
 }
 
 /** For `.catch` on an action outside a form: says why it was not saved. */
-export function useFailureDialog(): (error: unknown) => void {
+export function useFailureDialog(title?: string): (error: unknown) => void {
   const t = useT();
   const ask = useDialog();
   const textOf = useFailureText();
-  return (error) => void ask({ tone: 'danger', title: t('common.form.notSaved'), message: textOf(error) });
+  return (error) =>
+    void ask({ tone: 'danger', title: title ?? t('common.form.notSaved'), message: textOf(error) });
 }
 
 /** Shows questions one at a time, in the order asked. A double tap asks once. */

@@ -1,4 +1,5 @@
 export { Button, IconButton } from './button';
+export { ButtonRow } from './button-row';
 export { Card, Divider, RowGroup } from './card';
 export { useDialog, useFailureDialog } from './dialog';
 export { FilterPills } from './filter-pills';
@@ -22,3 +23,5 @@ export { Tappable } from './tappable';
 export { Text } from './text';
 export { showToast } from './toast';
 export { useBottomBarLayout } from './toast-clearance';
+export { useFirstFew } from './use-first-few';
+export { useOneAtATime } from './use-one-at-a-time';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { joined } from '@/i18n/joined';
 import { SPACE, type Tone } from '@/theme';
 
 import { Button } from './button';
@@ -34,7 +35,7 @@ interface Props {
 }
 
 export function Notice({ tone = 'primary', icon, title, message, actions = [], announce }: Props): ReactNode {
-  useAnnouncement(announce ? [title, message].filter(Boolean).join('. ') : undefined);
+  useAnnouncement(announce ? joined([title, message], '. ') : undefined);
   return (
     <Card tone={tone} role={announce ? 'alert' : undefined} style={styles.card}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} size={20} />

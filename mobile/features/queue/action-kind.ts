@@ -6,8 +6,7 @@ import type { Api } from '../api/client';
 import type { Action, QueueItem } from './item';
 
 /** Order is kept within a lane, so a slow receipt never holds up a sick report. */
-export const LANES = ['time', 'money'] as const;
-export type Lane = (typeof LANES)[number];
+export type Lane = 'time' | 'money';
 
 interface ActionSpec<Input, Result> {
   /** Stored with each item, so it never changes. */

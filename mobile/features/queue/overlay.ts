@@ -40,18 +40,6 @@ export class Overlay<Record extends { id: string }> {
   }
 }
 
-/** Records that no other area's actions touch, as a screen shows them. */
-export function overlaid<Record extends { id: string }>(
-  records: Iterable<Record>,
-  queue: Queue,
-  items: readonly QueueItem[],
-  applyItem: ApplyItem<Record>,
-): Shown<Record>[] {
-  const overlay = new Overlay(records, queue, applyItem);
-  for (const item of items) overlay.apply(item);
-  return [...overlay.shown.values()];
-}
-
 /** The list with this record in place of its earlier self. */
 export const withRecord = <Record extends { id: string }>(
   records: readonly Record[],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatMoment, isEditableAbsence, isOpenAbsence } from '@timecard/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
-import { Button, Notice, Screen } from '@/components';
+import { Button, ButtonRow, Notice, Screen } from '@/components';
 import { markDecisionSeen } from '@/features/absence/absence-actions';
 import { useAbsences } from '@/features/absence/hooks';
 import { useStandingAbsence, type StandingAbsence } from '@/features/absence/standing';
@@ -14,7 +14,6 @@ import { useLanguage, useT } from '@/i18n';
 import type { Navigation, RouteProps } from '@/navigation/routes';
 
 import { AbsenceFacts } from './absence-facts';
-import { ButtonRow } from './button-row';
 import { LastDaySheet } from './last-day-sheet';
 import { MissingAbsence } from './missing-absence';
 import { useDelivery } from './use-delivery';

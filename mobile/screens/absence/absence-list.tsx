@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { ABSENCE_STATUSES, formatAbsenceTimes, type AbsenceStatus } from '@timecard/domain';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, FilterPills, ListRow, RowGroup, Section } from '@/components';
+import { EmptyState, FilterPills, ListRow, RowGroup, Section, useFirstFew } from '@/components';
 import { useStandingAbsences, type StandingAbsence } from '@/features/absence/standing';
 import { AbsenceStatusChip } from '@/features/absence/status-chip';
 import { reasonIcon, useReasonName } from '@/features/absence/wording';
 import { useCalendar } from '@/features/settings/hooks';
 import { useToday } from '@/features/time/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Navigation } from '@/navigation/routes';
 
 // Years of history would make the tab slow to open.
@@ -34,7 +35,7 @@ function AbsenceCard({ absence, thisYear }: { absence: StandingAbsence; thisYear
       <ListRow
         icon={reasonIcon(reasonCode)}
         title={reasonName(reasonCode)}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={joined(facts)}
         trailing={<AbsenceStatusChip absence={absence} />}
         onPress={() => navigation.navigate('AbsenceDetail', { absenceId: id })}
       />
@@ -47,19 +48,20 @@ export function AbsenceList(): ReactNode {
   const thisYear = useToday().slice(0, 4);
   const absences = useStandingAbsences();
   const [chosen, setChosen] = useState<AbsenceStatus | 'all'>('all');
-  const [showsAll, setShowsAll] = useState(false);
-  if (absences.length === 0) {
-    return (
-      <EmptyState icon="absence" title={t('absence.list.empty')} message={t('absence.list.emptyAdvice')} />
-    );
-  }
 
   const having = (status: AbsenceStatus): StandingAbsence[] =>
     absences.filter((absence) => absence.status === status && !absence.refusedOutright);
   const statuses = ABSENCE_STATUSES.filter((status) => having(status).length > 0);
   const filter = statuses.find((status) => status === chosen);
   const matching = filter ? having(filter) : absences;
-  const shown = showsAll ? matching : matching.slice(0, FIRST_FEW);
+  const [shown, showAll] = useFirstFew(matching, FIRST_FEW);
+
+  if (absences.length === 0) {
+    return (
+      <EmptyState icon="absence" title={t('absence.list.empty')} message={t('absence.list.emptyAdvice')} />
+    );
+  }
+
   return (
     <Section title={t('absence.list.title')}>
       <FilterPills<AbsenceStatus | 'all'>
@@ -74,13 +76,7 @@ export function AbsenceList(): ReactNode {
       {shown.map((absence) => (
         <AbsenceCard key={absence.id} absence={absence} thisYear={thisYear} />
       ))}
-      {shown.length < matching.length && (
-        <Button
-          variant="plain"
-          label={t('common.showAll', { count: matching.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showAll}
     </Section>
   );
 }

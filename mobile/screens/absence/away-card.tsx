@@ -11,7 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Notice, RowGroup, Text } from '@/components';
+import { ButtonRow, Icon, Notice, RowGroup, Text, useOneAtATime } from '@/components';
 import type { StandingAbsence } from '@/features/absence/standing';
 import { usePreference, type Preference } from '@/features/session/use-preference';
 import { useCalendar } from '@/features/settings/hooks';
@@ -21,12 +21,10 @@ import { useLanguage, useT } from '@/i18n';
 import type { Navigation } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
-import { ButtonRow } from './button-row';
 import { LastDaySheet } from './last-day-sheet';
 import { OpenAbsenceRow } from './open-absence-row';
 import { isHeldUp, useDelivery, type Delivery } from './use-delivery';
 import { useEndAbsence } from './use-end-absence';
-import { useOneAtATime } from './use-one-at-a-time';
 
 const STILL_AWAY_ON: Preference<CalendarDate> = { name: 'stillAwayOn', initial: '' };
 

@@ -6,6 +6,7 @@ import { reasonIcon, useReasonName } from '@/features/absence/wording';
 import { useCalendar } from '@/features/settings/hooks';
 import { useNow } from '@/hooks/use-now';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
 /** The reason, since when, and which day this is. */
 export function OpenAbsenceRow({
@@ -36,7 +37,7 @@ export function OpenAbsenceRow({
     <ListRow
       icon={reasonIcon(reasonCode)}
       title={reasonName(reasonCode)}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joined(facts)}
       onPress={onPress}
     />
   );

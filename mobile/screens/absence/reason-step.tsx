@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { attempt, formatMoment, isLongShift, Refusal } from '@timecard/domain';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Notice, Text } from '@/components';
+import { Button, Notice, Text, useOneAtATime } from '@/components';
 import { checkReportNow, reportAbsenceNow } from '@/features/absence/absence-actions';
 import { useAccount } from '@/features/session/context';
 import { useCalendar } from '@/features/settings/hooks';
@@ -13,7 +13,6 @@ import type { Navigation } from '@/navigation/routes';
 import { hapticSuccess } from '@/services/haptics';
 
 import { ReasonButtons, useSuddenReasons } from './reason-buttons';
-import { useOneAtATime } from './use-one-at-a-time';
 
 function ClockOutWarning(): ReactNode {
   const t = useT();

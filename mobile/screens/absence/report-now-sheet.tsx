@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Sheet } from '@/components';
+import { Sheet, useOneAtATime } from '@/components';
 import { changeAbsence } from '@/features/absence/absence-actions';
 import { useOpenAbsence, useStandingAbsence } from '@/features/absence/standing';
 import { useAccount } from '@/features/session/context';
@@ -10,7 +10,6 @@ import { LastDaySheet } from './last-day-sheet';
 import { ReasonButtons } from './reason-buttons';
 import { ReasonStep } from './reason-step';
 import { ReportReceipt } from './report-receipt';
-import { useOneAtATime } from './use-one-at-a-time';
 
 type Step = 'reason' | 'receipt' | 'changeReason' | 'lastDay';
 

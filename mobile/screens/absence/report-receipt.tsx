@@ -10,7 +10,7 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconBadge, ListRow, RowGroup, Text, useReveal } from '@/components';
+import { Button, ButtonRow, IconBadge, ListRow, RowGroup, Text, useReveal } from '@/components';
 import type { StandingAbsence } from '@/features/absence/standing';
 import { useCalendar } from '@/features/settings/hooks';
 import { useTimeBook } from '@/features/time/hooks';
@@ -20,7 +20,6 @@ import { useLanguage, useT } from '@/i18n';
 import type { Navigation } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
-import { ButtonRow } from './button-row';
 import { OpenAbsenceRow } from './open-absence-row';
 import { isHeldUp, useDelivery, type Delivery } from './use-delivery';
 import { useEndAbsence } from './use-end-absence';

@@ -1,13 +1,11 @@
 import { endWithoutAsking, formatAbsenceTimes, type AbsenceRequest, type Instant } from '@timecard/domain';
 
-import { showToast } from '@/components';
+import { showToast, useOneAtATime } from '@/components';
 import { comeBack } from '@/features/absence/absence-actions';
 import { useAccount } from '@/features/session/context';
 import { useCalendar } from '@/features/settings/hooks';
 import { useLanguage, useT } from '@/i18n';
 import { hapticSuccess } from '@/services/haptics';
-
-import { useOneAtATime } from './use-one-at-a-time';
 
 /** Confirms what an absence came to. */
 export function useWelcomeBack(): (ended: AbsenceRequest) => void {

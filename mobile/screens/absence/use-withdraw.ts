@@ -1,14 +1,12 @@
 import { shiftToResume, type AbsenceRequest } from '@timecard/domain';
 
-import { showToast, useDialog } from '@/components';
+import { showToast, useDialog, useOneAtATime } from '@/components';
 import { takeBackAbsence } from '@/features/absence/absence-actions';
 import { useAbsenceName } from '@/features/absence/wording';
 import { useAccount } from '@/features/session/context';
 import { useCalendar } from '@/features/settings/hooks';
 import { changeEntry } from '@/features/time/clock-actions';
 import { useT } from '@/i18n';
-
-import { useOneAtATime } from './use-one-at-a-time';
 
 /** Asks, withdraws, and offers to resume a shift that the report has only just ended. */
 export function useWithdraw(absence: AbsenceRequest, onWithdrawn?: () => void): () => void {

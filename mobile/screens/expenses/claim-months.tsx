@@ -6,12 +6,12 @@ import {
   type Expense,
   type Trip,
 } from '@timecard/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
-import { Button, Section } from '@/components';
+import { Section, useFirstFew } from '@/components';
 import type { Shown } from '@/features/queue/item';
 import { useCalendar } from '@/features/settings/hooks';
-import { useLanguage, useT } from '@/i18n';
+import { useLanguage } from '@/i18n';
 
 import { ExpenseCard, TripCard } from './claim-cards';
 
@@ -27,10 +27,8 @@ export function ClaimMonths({
   expenses: Shown<Expense>[];
   trips: Shown<Trip>[];
 }): ReactNode {
-  const t = useT();
   const language = useLanguage();
   const calendar = useCalendar();
-  const [showsAll, setShowsAll] = useState(false);
 
   const lines = [
     ...expenses.map((expense) => ({
@@ -45,7 +43,7 @@ export function ClaimMonths({
     })),
     // The id keeps the cards of one day in their places as they are saved and read again.
   ].sort((a, b) => chronologically(b.date + b.id, a.date + a.id));
-  const shown = showsAll ? lines : lines.slice(0, SHOWN_AT_FIRST);
+  const [shown, showAll] = useFirstFew(lines, SHOWN_AT_FIRST);
 
   return (
     <>
@@ -54,13 +52,7 @@ export function ClaimMonths({
           {shown.filter(({ date }) => monthOf(date) === month).map(({ card }) => card)}
         </Section>
       ))}
-      {shown.length < lines.length && (
-        <Button
-          variant="plain"
-          label={t('common.showAll', { count: lines.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showAll}
     </>
   );
 }

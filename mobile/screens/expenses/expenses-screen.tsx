@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, FilterPills, Notice, QueryState, Row, Screen } from '@/components';
+import { ButtonRow, EmptyState, FilterPills, Notice, QueryState, Screen } from '@/components';
 import { useClaims } from '@/features/expenses/hooks';
 import { expenseList } from '@/features/expenses/queued-expenses';
 import { tripList } from '@/features/expenses/queued-trips';
 import { needsConnection } from '@/hooks/use-failure-text';
 import { useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
-import { SPACE } from '@/theme';
 
 import { ClaimMonths } from './claim-months';
 
@@ -41,21 +39,17 @@ export function ExpensesScreen({ navigation }: RouteProps<'Expenses'>): ReactNod
       ]}
       onRefresh={refetch}
     >
-      <Row style={styles.actions}>
-        <Button
-          label={t('expenses.scan')}
-          icon="camera"
-          onPress={() => navigation.navigate('ScanReceipt')}
-          style={styles.action}
-        />
-        <Button
-          label={t('expenses.trip.title')}
-          icon="trip"
-          variant="tinted"
-          onPress={() => navigation.navigate('Trip')}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          { label: t('expenses.scan'), icon: 'camera', onPress: () => navigation.navigate('ScanReceipt') },
+          {
+            label: t('expenses.trip.title'),
+            icon: 'trip',
+            variant: 'tinted',
+            onPress: () => navigation.navigate('Trip'),
+          },
+        ]}
+      />
       {hasAny && error ? (
         <Notice
           tone="neutral"
@@ -92,8 +86,3 @@ export function ExpensesScreen({ navigation }: RouteProps<'Expenses'>): ReactNod
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { rowGap: SPACE.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
-import { Button, ListRow, RowGroup, Section } from '@/components';
+import { ListRow, RowGroup, Section, useFirstFew } from '@/components';
 import { useDuePeriods } from '@/features/time/hooks';
 import { useT } from '@/i18n';
 
@@ -29,8 +29,7 @@ function NoTodos(): ReactNode {
 export function TodoList(): ReactNode {
   const t = useT();
   const todos = useTodos();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? todos : todos.slice(0, FIRST_FEW);
+  const [shown, showAll] = useFirstFew(todos, FIRST_FEW);
   return (
     <Section title={t('home.todo')}>
       <RowGroup>
@@ -38,13 +37,7 @@ export function TodoList(): ReactNode {
         {shown.map(({ key, ...todo }) => (
           <ListRow key={key} {...todo} />
         ))}
-        {shown.length < todos.length && (
-          <Button
-            variant="plain"
-            label={t('common.showAll', { count: todos.length })}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
+        {showAll}
       </RowGroup>
     </Section>
   );

@@ -3,6 +3,7 @@ import { formatDay, formatPeriod } from '@timecard/domain';
 
 import { useDuePeriods, useToday } from '@/features/time/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Navigation } from '@/navigation/routes';
 
 import type { Todo } from './todo';
@@ -19,7 +20,7 @@ export function useReportTodos(): Todo[] {
       onPress: () => navigation.navigate('Tabs', { screen: 'Time', params: { periodId: report.id } }),
     };
     if (report.status === 'reopened') {
-      const detail = [words.period, report.note].filter(Boolean).join(' · ');
+      const detail = joined([words.period, report.note]);
       return { ...todo, icon: 'unlock', tone: 'warning', title: t('home.reportReopened'), detail };
     }
     return report.dueDate < today

@@ -18,6 +18,7 @@ import { useDeletionRequest, useRequestDeletion } from '@/features/profile/hooks
 import { LiveState } from '@/features/profile/live-state';
 import { useCalendar } from '@/features/settings/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import { SPACE } from '@/theme';
 
 import { Footnote } from './section-parts';
@@ -97,7 +98,7 @@ function RequestStatus({ request }: { request: DeletionRequest }): ReactNode {
       tone={STATUS_TONES[status]}
       icon={status === 'pending' ? 'clock' : undefined}
       title={t(`profile.deletion.${status}`)}
-      message={[decisionNote, when].filter(Boolean).join('\n')}
+      message={joined([decisionNote, when], '\n')}
       announce
     />
   );

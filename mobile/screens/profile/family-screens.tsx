@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { DateField } from '@/components';
 import { useSaveSection } from '@/features/profile/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
 import { RelativeList } from './relative-list';
 import { ProfileField, WithProfile, type SectionProps } from './section-parts';
-import { summaryOf } from './wording';
 
 export const ChildrenScreen = (): ReactNode => <WithProfile section="children" page={ChildList} />;
 
@@ -48,7 +48,7 @@ function NextOfKinList({ profile }: SectionProps): ReactNode {
       people={profile.nextOfKin}
       blank={{ name: '', relation: '', phone: '' }}
       schema={nextOfKinSchema}
-      detailOf={({ relation, phone }) => summaryOf(relation, phone)}
+      detailOf={({ relation, phone }) => joined([relation, phone])}
       save={(items) => save('nextOfKin', { items })}
     >
       <ProfileField name="name" label={t('profile.relative.name')} icon="user" autoCapitalize="words" />

@@ -1,10 +1,8 @@
 import { formatDate, type Payslip } from '@timecard/domain';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
-import { Button, EmptyState, QueryState, Row, Screen, showToast, useDialog } from '@/components';
+import { ButtonRow, EmptyState, QueryState, Screen, showToast, useOneAtATime } from '@/components';
 import { usePayslipFile, usePayslips } from '@/features/payslips/hooks';
-import { useFailureText } from '@/hooks/use-failure-text';
 import { useLanguage, useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import type { Pdf } from '@/services/pdf';
@@ -58,42 +56,23 @@ function OpenPayslip({ payslip: { fileId, payDate, periodLabel } }: { payslip: P
   );
 }
 
+/** A phone refuses a second picker or share sheet while the first is open. */
 function PdfActions({ pdf }: { pdf: Pdf }): ReactNode {
   const t = useT();
-  const ask = useDialog();
-  const textOf = useFailureText();
-  const running = useRef(false);
-
-  // A phone refuses a second picker or share sheet while the first is open.
-  async function runAlone(action: () => Promise<unknown>, failureTitle: string): Promise<void> {
-    if (running.current) return;
-    running.current = true;
-    await action().catch((error: unknown) =>
-      ask({ tone: 'danger', title: failureTitle, message: textOf(error) }),
-    );
-    running.current = false;
-  }
+  const saving = useOneAtATime();
+  const sharing = useOneAtATime(t('payslips.notShared'));
   const download = async (): Promise<unknown> => (await savePdf(pdf)) && showToast(t('payslips.downloaded'));
-
   return (
-    <Row>
-      <Button
-        label={t('payslips.download')}
-        icon="download"
-        onPress={() => runAlone(download, t('common.form.notSaved'))}
-        style={styles.action}
-      />
-      {canSharePdf() && (
-        <Button
-          label={t('payslips.share')}
-          icon="share"
-          variant="tinted"
-          onPress={() => runAlone(() => sharePdf(pdf), t('payslips.notShared'))}
-          style={styles.action}
-        />
-      )}
-    </Row>
+    <ButtonRow
+      buttons={[
+        { label: t('payslips.download'), icon: 'download', onPress: () => saving(download) },
+        canSharePdf() && {
+          label: t('payslips.share'),
+          icon: 'share',
+          variant: 'tinted',
+          onPress: () => sharing(() => sharePdf(pdf)),
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 
 import { ListRow, RowGroup, Section, Text, type IconName } from '@/components';
 import { useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Navigation } from '@/navigation/routes';
 
-import { fullNameOf, summaryOf } from './wording';
+import { fullNameOf } from './wording';
 
 const PAGES = {
   personal: 'PersonalDetails',
@@ -50,11 +51,11 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
             title={t('payslips.title')}
             onPress={() => navigation.navigate('Payslips')}
           />
-          {row('salary', 'bank', summaryOf(salary.bankName, salary.accountNumber))}
+          {row('salary', 'bank', joined([salary.bankName, salary.accountNumber]))}
           <ListRow
             icon="briefcase"
             title={t('profile.work.title')}
-            detail={summaryOf(employee.employeeNumber, employee.department)}
+            detail={joined([employee.employeeNumber, employee.department])}
             onPress={() => navigation.navigate('WorkInformation')}
           />
           {row('union', 'team', union.unionName)}
@@ -64,7 +65,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
         <RowGroup>
           {row('personal', 'idCard', fullNameOf(employee))}
           {row('contact', 'phone', contact.mobilePhone || contact.workPhone || contact.privateEmail)}
-          {row('address', 'home', summaryOf(address.street, address.city) || address.postalCode)}
+          {row('address', 'home', joined([address.street, address.city]) || address.postalCode)}
         </RowGroup>
       </Section>
       <Section title={t('profile.groups.family')}>

@@ -6,6 +6,7 @@ import { usePerson } from '@/features/session/context';
 import { useSignIn } from '@/features/session/use-sign-in';
 import { useCalendar } from '@/features/settings/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
 import { Footnote, ProfileField, useSectionForm, WithProfile, type SectionProps } from './section-parts';
 
@@ -83,7 +84,7 @@ function SalaryForm({ title, profile }: SectionProps): ReactNode {
           autoComplete="off"
         />
       </RowGroup>
-      <Footnote>{[updated, t('profile.salary.protection')].filter(Boolean).join(' ')}</Footnote>
+      <Footnote>{joined([updated, t('profile.salary.protection')], ' ')}</Footnote>
     </FormScreen>
   );
 }

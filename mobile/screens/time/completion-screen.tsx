@@ -27,6 +27,7 @@ import { useAccount } from '@/features/session/context';
 import { useDayContext, useReport, useTimeBook, useToday, type Report } from '@/features/time/hooks';
 import { markComplete } from '@/features/time/report-actions';
 import { useFailureText } from '@/hooks/use-failure-text';
+import { joined } from '@/i18n/joined';
 import type { Navigation, RouteProps } from '@/navigation/routes';
 import { hapticSuccess } from '@/services/haptics';
 
@@ -34,7 +35,7 @@ import { Figures, Total } from './figures';
 import { PeriodStatusNotice } from './period-status';
 import { balanceFigures, totalLabel } from './report-summary';
 import { useRouteDate } from './use-route-date';
-import { dayTitle, joined, remarkText, useVoice } from './wording';
+import { dayTitle, remarkText, useVoice } from './wording';
 
 const REMARK_ICONS: Record<Remark['kind'], IconName> = {
   daysToCome: 'calendar',

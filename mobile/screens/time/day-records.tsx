@@ -15,10 +15,11 @@ import { reasonIcon, useReasonName } from '@/features/absence/wording';
 import type { Shown } from '@/features/queue/item';
 import { useTimeBook } from '@/features/time/hooks';
 import { useNow } from '@/hooks/use-now';
+import { joined } from '@/i18n/joined';
 import type { Navigation } from '@/navigation/routes';
 import { SPACE, type Tone } from '@/theme';
 
-import { absenceExtent, entryMarks, entryTimes, joined, useVoice } from './wording';
+import { absenceExtent, entryMarks, entryTimes, useVoice } from './wording';
 
 function lookOf(entry: Shown<ClockEntry>, locked: boolean): { icon: IconName; tone: Tone } {
   if (entry.syncState === 'failed') return { icon: 'alert', tone: 'danger' };

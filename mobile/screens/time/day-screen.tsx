@@ -16,6 +16,7 @@ import { Button, Card, EmptyState, Notice, ProgressBar, QueryState, Screen, Text
 import { ZoneNote } from '@/features/settings/zone-note';
 import { useDayContext, useReport, useTimeBook, useToday, type Report } from '@/features/time/hooks';
 import { useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Navigation, RouteProps } from '@/navigation/routes';
 
 import { LongShiftPrompts } from '../home/shift-prompts';
@@ -25,7 +26,7 @@ import { dayKind, remarksToCheck } from './day-view';
 import { differenceFigure, Figures, Total } from './figures';
 import { RefusedEntries } from './refused-entries';
 import { useRouteDate } from './use-route-date';
-import { dayTitle, joined, remarkText, useVoice } from './wording';
+import { dayTitle, remarkText, useVoice } from './wording';
 
 function DayTotals({ day, isOver }: { day: Day; isOver: boolean }): ReactNode {
   const t = useT();

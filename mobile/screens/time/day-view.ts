@@ -12,17 +12,10 @@ import {
 } from '@timecard/domain';
 
 import type { Report } from '@/features/time/hooks';
+import { joined } from '@/i18n/joined';
 import type { Tone } from '@/theme';
 
-import {
-  absenceExtent,
-  entryMarks,
-  entryTimes,
-  joined,
-  remarkText,
-  signedDuration,
-  type Voice,
-} from './wording';
+import { absenceExtent, entryMarks, entryTimes, remarkText, signedDuration, type Voice } from './wording';
 
 export interface DayLine {
   kind: 'entry' | 'absence' | 'remark' | 'note';

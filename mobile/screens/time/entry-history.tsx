@@ -12,8 +12,9 @@ import { ListRow, Notice, QueryState, RowGroup, Sheet, type IconName } from '@/c
 import type { Shown } from '@/features/queue/item';
 import { useEntryHistory } from '@/features/time/hooks';
 import { useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
-import { joined, useVoice, type Voice } from './wording';
+import { useVoice, type Voice } from './wording';
 
 const ICONS: Record<EntryChange['kind'], IconName> = {
   in: 'clockIn',

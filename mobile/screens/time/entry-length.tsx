@@ -10,8 +10,9 @@ import type { ReactNode } from 'react';
 
 import { Card, Row, Text } from '@/components';
 import { useNow } from '@/hooks/use-now';
+import { joined } from '@/i18n/joined';
 
-import { joined, useVoice } from './wording';
+import { useVoice } from './wording';
 
 /** How long a shift is, and whatever makes that less than obvious from its two times. */
 export function EntryLength({ values }: { values: EntryValues }): ReactNode {

@@ -5,9 +5,9 @@ import { Button, ListRow, Notice, QueryState, RowGroup, Sheet } from '@/componen
 import { usePeriodList, useToday } from '@/features/time/hooks';
 import { useFailureText } from '@/hooks/use-failure-text';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
 import { PeriodStatusChip } from './period-status';
-import { joined } from './wording';
 
 interface Props {
   onPick: (periodId: CalendarDate) => void;

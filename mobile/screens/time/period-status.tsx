@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Notice, StatusChip, type IconName } from '@/components';
 import { useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Tone } from '@/theme';
 
-import { joined, useVoice } from './wording';
+import { useVoice } from './wording';
 
 const LOOKS: Record<PeriodStatus, { tone: Tone; icon?: IconName }> = {
   open: { tone: 'primary' },

@@ -6,9 +6,8 @@ import { Notice, useFailureDialog, type Action } from '@/components';
 import type { Shown } from '@/features/queue/item';
 import { useAccount } from '@/features/session/context';
 import { useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import type { Navigation } from '@/navigation/routes';
-
-import { joined } from './wording';
 
 /** Says why an entry does not count. One that a lock refused can go again once the lock is gone. */
 export function RefusedEntries(props: { entries: readonly Shown<ClockEntry>[]; locked: boolean }): ReactNode {

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { Card, Divider } from '@/components';
 import { ZoneNote } from '@/features/settings/zone-note';
 import { useToday, type Report } from '@/features/time/hooks';
+import { joined } from '@/i18n/joined';
 
 import { DayChart } from './day-chart';
 import { differenceFigure, Figures, Total, type Figure } from './figures';
 import { PeriodStatusChip } from './period-status';
-import { joined, useVoice, type Voice } from './wording';
+import { useVoice, type Voice } from './wording';
 
 /** None without a schedule. */
 export function balanceFigures(report: Report, today: CalendarDate, { t }: Voice): Figure[] {

@@ -16,6 +16,7 @@ import { useMemo } from 'react';
 import type { Shown } from '@/features/queue/item';
 import { useCalendar } from '@/features/settings/hooks';
 import { useLanguage, useT, type Translate } from '@/i18n';
+import { joined } from '@/i18n/joined';
 
 /** What it takes to put a time into words. */
 export interface Voice {
@@ -28,9 +29,6 @@ export function useVoice(): Voice {
   const [t, language, calendar] = [useT(), useLanguage(), useCalendar()];
   return useMemo(() => ({ t, language, calendar }), [t, language, calendar]);
 }
-
-export const joined = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
-  parts.filter(Boolean).join(separator);
 
 /** `Mon 14 Sep` */
 export const dayTitle = (date: CalendarDate, language: Language): string =>

@@ -7,6 +7,7 @@ import type { QueueItem } from '@/features/queue/item';
 import { useAccount } from '@/features/session/context';
 import { useCalendar } from '@/features/settings/hooks';
 import { useLanguage, useT } from '@/i18n';
+import { joined } from '@/i18n/joined';
 import { SPACE } from '@/theme';
 
 import { useDescribe } from './use-describe';
@@ -28,7 +29,7 @@ export function UnsentCard({ item }: { item: QueueItem }): ReactNode {
 
   const discard = async (): Promise<void> => {
     const lost = queue.discardedWith(item).map(describe);
-    const items = lost.map((other) => [other.title, other.detail].filter(Boolean).join(', ')).join('\n');
+    const items = lost.map((other) => joined([other.title, other.detail], ', ')).join('\n');
     const confirmed = await ask({
       tone: 'danger',
       icon: 'bin',
@@ -45,7 +46,7 @@ export function UnsentCard({ item }: { item: QueueItem }): ReactNode {
         icon={icon}
         tone={state === 'failed' ? 'danger' : 'primary'}
         title={title}
-        detail={[detail, savedAt, state === 'held' && t('unsent.heldDetail')].filter(Boolean).join('\n')}
+        detail={joined([detail, savedAt, state === 'held' && t('unsent.heldDetail')], '\n')}
         trailing={<StatusChip label={t(`unsent.${state}`)} tone={TONES[state]} />}
       />
       {item.refusal && (

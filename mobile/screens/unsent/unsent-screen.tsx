@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, Screen, showToast, Text } from '@/components';
+import { Button, EmptyState, Screen, showToast, Text, useFirstFew } from '@/components';
 import { useUnsentItems } from '@/features/queue/hooks';
 import { useAccount } from '@/features/session/context';
 import { useT } from '@/i18n';
@@ -15,10 +15,9 @@ export function UnsentScreen(): ReactNode {
   const { queue, senders, sendNow } = useAccount();
   const items = useUnsentItems();
   const [sending, setSending] = useState(false);
-  const [showsAll, setShowsAll] = useState(false);
   const stuck = items.filter((item) => queue.isStuck(item));
   const waiting = items.filter((item) => !stuck.includes(item));
-  const shown = [...stuck, ...(showsAll ? waiting : waiting.slice(0, PAGE_SIZE))];
+  const [shown, showAll] = useFirstFew([...stuck, ...waiting], stuck.length + PAGE_SIZE);
 
   const send = async (): Promise<void> => {
     setSending(true);
@@ -50,13 +49,7 @@ export function UnsentScreen(): ReactNode {
       {shown.map((item) => (
         <UnsentCard key={item.key} item={item} />
       ))}
-      {shown.length < items.length && (
-        <Button
-          variant="plain"
-          label={t('common.showAll', { count: items.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showAll}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '@/components';
 import { SPACE } from '@/theme';
+
+import { Button } from './button';
+import { Row } from './layout/section';
 
 /** Buttons that share a line, or take one each where they don't fit. */
 export function ButtonRow({ buttons }: { buttons: (ComponentProps<typeof Button> | false)[] }): ReactNode {
