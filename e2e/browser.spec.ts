@@ -24,6 +24,19 @@ test("the browser's Back asks before it drops typed text, as often as it is pres
   await expect(page).not.toHaveURL(address);
 });
 
+test("the browser's Back also asks before it drops what was typed in a sheet", async ({ app, page }) => {
+  await app.signIn();
+  await app.openTab('My profile');
+  await app.tap(/^Children/);
+  await app.tap('Add child');
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('Kim');
+
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(name).toHaveValue('Kim');
+});
+
 test('an address that leads nowhere opens Home', async ({ app, page, server }) => {
   await app.signIn();
   await page.goto(`${server.url}/app/no/such/page`);

@@ -87,7 +87,14 @@ interface FormProps<Values, Intent> {
   children: ReactNode;
 }
 
-function Form<Values, Intent>({ form: { formik, failure }, children }: FormProps<Values, Intent>): ReactNode {
+function Form<Values, Intent>({ form, children }: FormProps<Values, Intent>): ReactNode {
+  const { formik, failure } = form;
+  const navigation = useNavigation();
+  // Also for a sheet: a browser's Back takes the screen from under it.
+  usePreventRemove(formik.dirty, ({ data }) => {
+    void form.mayClose().then((yes) => yes && navigation.isFocused() && navigation.dispatch(data.action));
+  });
+
   const [names, setNames] = useState<string[]>([]);
   const mount = useCallback((name: string) => {
     setNames((others) => [...others, name]);
@@ -138,10 +145,6 @@ export function FormScreen<Values, Intent>(
   props: FormProps<Values, Intent> & Submitting & ScreenProps,
 ): ReactNode {
   const { form, submitLabel, footer, children, ...screen } = props;
-  const navigation = useNavigation();
-  usePreventRemove(form.formik.dirty, ({ data }) => {
-    void form.mayClose().then((yes) => yes && navigation.isFocused() && navigation.dispatch(data.action));
-  });
   return (
     <Screen
       {...screen}
