@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, QueryState, Screen } from '@/components';
@@ -7,6 +6,7 @@ import { ABSENCES } from '@/features/absence/absence-cache';
 import { useAbsences } from '@/features/absence/hooks';
 import { useOpenAbsence } from '@/features/absence/standing';
 import { useAccount } from '@/features/session/context';
+import { useRefreshOnFocus } from '@/features/session/use-refresh-on-focus';
 import { ZoneNote } from '@/features/settings/zone-note';
 import { useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -18,16 +18,10 @@ import { ReportNowButton } from './report-now-button';
 
 export function AbsenceScreen({ navigation }: RouteProps<'Absence'>): ReactNode {
   const t = useT();
-  const { queries, sendNow } = useAccount();
+  const { sendNow } = useAccount();
   const absences = useAbsences();
   const open = useOpenAbsence();
-  // A tab stays mounted, and whoever comes back to this one is looking for a decision.
-  useFocusEffect(
-    useCallback(
-      () => void queries.refetchQueries({ queryKey: [ABSENCES], stale: true }, { cancelRefetch: false }),
-      [queries],
-    ),
-  );
+  useRefreshOnFocus(ABSENCES);
   return (
     <Screen title={t('common.tabs.Absence')} onRefresh={() => Promise.all([sendNow(), absences.refetch()])}>
       {open && <AwayCard absence={open} />}

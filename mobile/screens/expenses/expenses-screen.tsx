@@ -4,6 +4,7 @@ import { ButtonRow, EmptyState, FilterPills, Notice, QueryState, Screen } from '
 import { useClaims } from '@/features/expenses/hooks';
 import { expenseList } from '@/features/expenses/queued-expenses';
 import { tripList } from '@/features/expenses/queued-trips';
+import { useRefreshOnFocus } from '@/features/session/use-refresh-on-focus';
 import { needsConnection } from '@/hooks/use-failure-text';
 import { useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -17,6 +18,8 @@ export function ExpensesScreen({ navigation }: RouteProps<'Expenses'>): ReactNod
   const expenses = useClaims(expenseList);
   const trips = useClaims(tripList);
   const [filter, setFilter] = useState<Filter>('all');
+  useRefreshOnFocus(expenseList.name);
+  useRefreshOnFocus(tripList.name);
 
   const error = expenses.error ?? trips.error;
   const refetch = (): Promise<unknown> => Promise.all([expenses.refetch(), trips.refetch()]);
