@@ -74,7 +74,7 @@ test('a refused clock-in stays with its message until it is sent again', async (
 
   await company.cli('periods', 'reopen', employee.email, '2026-09-01', '--note', 'Go ahead');
   await app.tap('Send again');
-  await expect(app.text('Everything is sent')).toBeVisible();
+  await expect(app.text('Everything has been sent')).toBeVisible();
   expect(await entriesOf(employee)).toHaveLength(1);
   await app.restart();
   await expect(app.text('September 2026 · Go ahead')).toBeVisible();

@@ -105,7 +105,7 @@ test('a 12-megapixel sideways photo leaves the phone upright, small and without 
     };
   });
   await openScanner(app);
-  await expect(app.text('The camera is not allowed')).toBeVisible();
+  await expect(app.text('The app has no access to the camera')).toBeVisible();
   await app.expectAccessible();
   await choosePhoto(page, app, photo);
   await app.tap('Use photo');
@@ -168,7 +168,7 @@ test('an unsent receipt survives a restart, and leaves the phone once sent', asy
 
   await app.restart();
   await app.openTab('Expenses');
-  await expect(app.text('Connection needed for the latest list')).toBeVisible();
+  await expect(app.text('Connection needed to update this list')).toBeVisible();
   await app.expectAccessible();
   await page.getByRole('button', { name: /89\.00/ }).click();
   await expect(app.button('View receipt').locator('img')).toHaveJSProperty('naturalHeight', 1000);

@@ -38,7 +38,7 @@ export function AbsenceFacts({ absence }: { absence: StandingAbsence }): ReactNo
       <FieldRow icon="calendarCheck" {...end} />
       {percent < 100 && (
         <FieldRow icon="percent" label={t('absence.form.percent')}>
-          {t('absence.percent', { percent })}
+          {t('common.percent', { percent })}
         </FieldRow>
       )}
       {comment !== '' && (

@@ -116,7 +116,7 @@ export function AbsenceForm({
           <Button
             variant="plain"
             size="small"
-            label={t('absence.form.saveDraft')}
+            label={t('common.saveDraft')}
             onPress={() => form.submit('draft')}
           />
         )
@@ -149,6 +149,7 @@ export function AbsenceForm({
           name="comment"
           icon="comment"
           label={t('absence.form.comment')}
+          placeholder={t('common.form.optional')}
           hint={t('absence.form.commentHint')}
           multiline
         />

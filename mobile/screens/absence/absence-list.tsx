@@ -26,8 +26,8 @@ function AbsenceCard({ absence, thisYear }: { absence: StandingAbsence; thisYear
   const facts = [
     formatAbsenceTimes(absence, calendar, language),
     year !== thisYear && year,
-    percent < 100 && t('absence.percent', { percent }),
-    syncState === 'local' && status !== 'draft' && t('absence.delivery.unsent'),
+    percent < 100 && t('common.percent', { percent }),
+    syncState === 'local' && status !== 'draft' && t('unsent.notYet'),
     syncState === 'failed' && receivedAt && t('absence.delivery.changeRefused'),
   ];
   return (

@@ -31,7 +31,7 @@ export function OpenAbsenceRow({
   const facts = [
     t('absence.away.since', { moment }),
     !clockedInAt && t('absence.away.day', { number: day }),
-    percent < 100 && t('absence.percent', { percent }),
+    percent < 100 && t('common.percent', { percent }),
   ];
   return (
     <ListRow

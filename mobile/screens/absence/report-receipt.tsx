@@ -99,7 +99,7 @@ export function ReportReceipt({ absence, onChangeReason, onClose, replacing }: P
         )}
       </RowGroup>
       <View style={styles.buttons}>
-        <Button label={t(forgotten ? 'home.setEnd' : 'absence.report.done')} onPress={goOn} />
+        <Button label={t(forgotten ? 'home.setEnd' : 'common.done')} onPress={goOn} />
         {replacing && (
           <Button
             variant="tinted"

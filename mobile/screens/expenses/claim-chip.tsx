@@ -19,7 +19,7 @@ export function ClaimChip({ claim: { status, syncState } }: { claim: Shown<Claim
   const t = useT();
   if (syncState === 'failed') return <StatusChip label={t('unsent.failed')} tone="danger" />;
   if (syncState === 'local' && status === 'submitted')
-    return <StatusChip label={t('expenses.unsent')} tone="neutral" icon="unsent" />;
+    return <StatusChip label={t('unsent.notYet')} tone="neutral" icon="unsent" />;
   return (
     <StatusChip
       label={t(`expenses.status.${status}`)}

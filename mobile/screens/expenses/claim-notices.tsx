@@ -12,7 +12,7 @@ export function ClaimNotices({ claim }: { claim: Shown<Claim> }): ReactNode {
   const t = useT();
   const navigation = useNavigation<Navigation>();
   const { status, syncState, refusal, returnNote } = claim;
-  const seeUnsent = { label: t('expenses.seeUnsent'), onPress: () => navigation.navigate('Unsent') };
+  const seeUnsent = { label: t('unsent.show'), onPress: () => navigation.navigate('Unsent') };
   return (
     <>
       {refusal && (

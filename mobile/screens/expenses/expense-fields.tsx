@@ -40,7 +40,7 @@ export function ExpenseFields({ values }: { values: ExpenseValues }): ReactNode 
         name="description"
         icon="comment"
         label={t('expenses.fields.description')}
-        placeholder={t('expenses.optional')}
+        placeholder={t('common.form.optional')}
         multiline
       />
     </RowGroup>

@@ -106,7 +106,7 @@ export function ExpenseForm({ expense, beginsWithScan = false }: Props): ReactNo
         <Button
           variant="plain"
           size="small"
-          label={t(isReturned ? 'expenses.saveForLater' : 'expenses.saveDraft')}
+          label={t(isReturned ? 'expenses.saveForLater' : 'common.saveDraft')}
           onPress={() => form.submit('draft')}
         />
       }

@@ -94,7 +94,7 @@ export function TripForm({ trip }: { trip?: Shown<Trip> }): ReactNode {
           name="purpose"
           icon="comment"
           label={t('expenses.trip.purpose')}
-          placeholder={t('expenses.optional')}
+          placeholder={t('common.form.optional')}
           multiline
         />
       </RowGroup>

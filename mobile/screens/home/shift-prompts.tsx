@@ -94,7 +94,7 @@ export function RefusedClockIn(): ReactNode {
   const navigation = useNavigation<Navigation>();
   const refusal = useTimeBook().openEntry?.refusal;
   if (!refusal) return null;
-  const show = { label: t('home.showUnsent'), onPress: () => navigation.navigate('Unsent') };
+  const show = { label: t('unsent.show'), onPress: () => navigation.navigate('Unsent') };
   return <Notice tone="danger" title={t('home.refused')} message={refusal.message} actions={[show]} />;
 }
 

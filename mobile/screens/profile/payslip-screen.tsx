@@ -19,7 +19,14 @@ export function PayslipScreen({ route }: RouteProps<'Payslip'>): ReactNode {
   return (
     <Screen title={t('payslips.one')}>
       <QueryState query={query}>
-        {() => <EmptyState icon="payslip" title={t('payslips.missing')} />}
+        {() => (
+          <EmptyState
+            icon="payslip"
+            tone="neutral"
+            title={t('payslips.missing')}
+            message={t('payslips.missingMessage')}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -60,7 +60,7 @@ export function ArrangeShortcutsScreen({ navigation }: RouteProps<'ArrangeShortc
     <Screen
       title={t('shortcuts.arrangeTitle')}
       scroll={false}
-      footer={<Button label={t('shortcuts.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <GestureHandlerRootView style={styles.fill}>
         <DraggableFlatList

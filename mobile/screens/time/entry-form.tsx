@@ -132,7 +132,7 @@ export function EntryForm(subject: EntrySubject): ReactNode {
         <TextField
           name="comment"
           label={t('time.entry.comment')}
-          placeholder={t('time.entry.optional')}
+          placeholder={t('common.form.optional')}
           icon="comment"
           multiline
         />

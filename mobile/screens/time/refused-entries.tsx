@@ -23,7 +23,7 @@ export function RefusedEntries(props: { entries: readonly Shown<ClockEntry>[]; l
     for (const item of unlocked.flatMap(({ id }) => queue.stuckOn(id))) await queue.sendAgain(item);
   };
   const again: Action = { label: t('unsent.sendAgain'), onPress: () => void sendAgain().catch(showFailure) };
-  const show: Action = { label: t('time.showUnsent'), onPress: () => navigation.navigate('Unsent') };
+  const show: Action = { label: t('unsent.show'), onPress: () => navigation.navigate('Unsent') };
   const first = refused.find((entry) => !unlocked.includes(entry));
   const correct = first &&
     !props.locked && {

@@ -60,7 +60,10 @@ export function absenceExtent(part: DayAbsence, now: string, { t, calendar }: Vo
   const time = calendar.timeOf(part.fromAt);
   const end = calendar.isStartOfDay(part.toAt) ? '24:00' : calendar.timeOf(part.toAt);
   const times = part.toAt === now ? t('time.untilNow', { time }) : `${time}–${end}`;
-  return joined([part.wholeDay ? t('time.wholeDay') : times, part.percent < 100 && `${part.percent} %`]);
+  return joined([
+    part.wholeDay ? t('time.wholeDay') : times,
+    part.percent < 100 && t('common.percent', { percent: part.percent }),
+  ]);
 }
 
 export function remarkText(remark: Remark, t: Translate): string {

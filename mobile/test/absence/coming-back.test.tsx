@@ -132,7 +132,7 @@ test('a return that the server refuses leaves the absence open, and can be made 
   const api = await openAway('09-14 06:00');
   api.refuse('Not now.');
   await press("I'm back");
-  expect([shows('Your change was not accepted'), shows('Not now.')]).toEqual([true, true]);
+  expect([shows('Your change was refused'), shows('Not now.')]).toEqual([true, true]);
 
   api.succeed();
   await press("I'm back");

@@ -136,7 +136,7 @@ test('a request that the server refuses is corrected from the unsent list', asyn
   await pickDate('First day', '2026-06-06');
   await press('Save');
   expect(api.me.absences[1]).toMatchObject({ status: 'pending', fromAt: at('06-06'), toAt: at('06-10') });
-  expect(shows('Everything is sent')).toBe(true);
+  expect(shows('Everything has been sent')).toBe(true);
 });
 
 test('a withdrawal that comes after the approval shows the request as approved', async () => {
@@ -144,7 +144,7 @@ test('a withdrawal that comes after the approval shows the request as approved',
   await press(/3–5 Jun/);
   api.seed(`HR /absences/${api.me.absences[0].id}/approved`);
   await withdraw();
-  expect([shows('Approved'), shows('Withdrawn'), shows('Your change was not accepted')]).toEqual([
+  expect([shows('Approved'), shows('Withdrawn'), shows('Your change was refused')]).toEqual([
     true,
     false,
     true,

@@ -71,7 +71,7 @@ test('with the camera denied, a photo comes from the library and is not enlarged
   await goOffline(api);
   await openList();
   await press('Scan receipt');
-  expect(screen.getByText('The camera is not allowed')).toBeOnTheScreen();
+  expect(screen.getByText('The app has no access to the camera')).toBeOnTheScreen();
   await press('Choose a photo');
   await press('Use photo');
   await type('Amount', '1');
@@ -117,7 +117,7 @@ test('an expense made offline keeps its image through a restart', async () => {
   await restartApp();
   await openList();
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
-  expect(screen.getByText('Connection needed for the latest list')).toBeOnTheScreen();
+  expect(screen.getByText('Connection needed to update this list')).toBeOnTheScreen();
   await goOnline(api);
   expect(api.me.expenses).toMatchObject([{ status: 'submitted', receiptImageId: expect.any(String) }]);
 });

@@ -4,7 +4,7 @@ import { goOffline, goOnline, openApp, pass, restartApp, startApi } from '../sup
 import { press } from '../support/fields';
 import { phone } from '../support/phone';
 
-const QUESTION = 'Add your location when you clock?';
+const QUESTION = 'Add your location when you clock in or out?';
 const NOTICE = 'Saved without location';
 
 async function openWithOptionalLocation() {
@@ -88,7 +88,7 @@ test.each([
   await press('Clock in');
   await pass(1000);
   await press('Settings');
-  await press('Add my location when I clock', 'switch');
+  await press('Add my location', 'switch');
   await pass(5000);
   await goOnline(api);
   expect(phone.location.reads).toBe(1);

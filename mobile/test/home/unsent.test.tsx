@@ -27,7 +27,7 @@ test("a refused item shows its time and the server's message, and goes only when
   expect(api.writes).toHaveLength(1);
 
   await press('Send again');
-  expect(screen.getByText('Everything is sent')).toBeVisible();
+  expect(screen.getByText('Everything has been sent')).toBeVisible();
   expect(api.me.entries).toMatchObject([{ outAt: expect.stringContaining('2026-09-14T10:00') }]);
 });
 
@@ -49,7 +49,7 @@ test('a refused shift is corrected in the entry form, and is then sent as one en
   await press('Correct');
   await pickTime('Start', '08:15');
   await press('Save');
-  expect(screen.getByText('Everything is sent')).toBeVisible();
+  expect(screen.getByText('Everything has been sent')).toBeVisible();
   expect(api.me.entries).toMatchObject([
     { inAt: '2026-09-14T06:15:00.000Z', outAt: expect.stringContaining('2026-09-14T10:00') },
   ]);

@@ -8,6 +8,9 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   ok: 'OK',
+  done: 'Done',
+  saveDraft: 'Save draft',
+  percent: '{{percent}}%',
   all: 'All',
   showAll: 'Show all {{count}}',
   today: 'Today',
@@ -19,6 +22,7 @@ export const common = {
   failureAdvice: 'Something went wrong. Try again in a moment.',
   form: {
     choose: 'Choose',
+    optional: 'Optional',
     clear: 'Clear {{label}}',
     dateOf: '{{label}} date',
     timeOf: '{{label}} time',

@@ -13,7 +13,6 @@ export const home = {
   progress: "Progress towards the day's target",
   zone: 'Times are in {{place}} time (UTC{{offset}}), as at your employer.',
   refused: 'Your clock-in was refused',
-  showUnsent: 'Show',
   forgot: 'Forgot to clock out?',
   forgotDetail: 'You have been clocked in for {{duration}}.',
   setEnd: 'Set the end time',
@@ -27,7 +26,7 @@ export const home = {
   clockWrongDetail:
     "The shift from {{moment}} is marked for HR. Set the phone's clock to automatic, and check the shift's times.",
   checkShift: 'Check the shift',
-  consentTitle: 'Add your location when you clock?',
+  consentTitle: 'Add your location when you clock in or out?',
   consentDetail:
     '{{company}} would see where you are at the moment you clock in or out, and at no other time. Clocking works the same without it.',
   consentYes: 'Add location',

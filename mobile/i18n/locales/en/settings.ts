@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   location: 'Location',
-  locationSwitch: 'Add my location when I clock',
+  locationSwitch: 'Add my location',
   locationOn: 'Only at the moment you clock in or out. Clocking works the same without it.',
   locationOff: 'Your employer does not collect location',
   locationOffDetail: 'The app never reads where you are.',

@@ -3,7 +3,6 @@ export const shortcuts = {
   arrange: 'Arrange',
   arrangeTitle: 'Arrange shortcuts',
   arrangeHint: 'Drag a shortcut by its handle, or use the arrows. Favourites always come first.',
-  done: 'Done',
   clockIn: 'Start shift',
   clockOut: 'End shift',
   arrived: 'You clocked in',

@@ -10,6 +10,9 @@ export const common: typeof english = {
   edit: 'Ändra',
   delete: 'Ta bort',
   ok: 'OK',
+  done: 'Klar',
+  saveDraft: 'Spara utkast',
+  percent: '{{percent}}\u00a0%',
   all: 'Alla',
   showAll: 'Visa alla {{count}}',
   today: 'I dag',
@@ -21,6 +24,7 @@ export const common: typeof english = {
   failureAdvice: 'Något gick fel. Försök igen om en stund.',
   form: {
     choose: 'Välj',
+    optional: 'Valfritt',
     clear: 'Rensa {{label}}',
     dateOf: '{{label}}, datum',
     timeOf: '{{label}}, tid',

@@ -15,7 +15,6 @@ export const home: typeof english = {
   progress: 'Andel av dagens mål',
   zone: 'Tiderna visas i arbetsgivarens tidszon, {{place}} (UTC{{offset}}).',
   refused: 'Din instämpling nekades',
-  showUnsent: 'Visa',
   forgot: 'Glömde du stämpla ut?',
   forgotDetail: 'Du har varit instämplad i {{duration}}.',
   setEnd: 'Ange sluttid',
@@ -42,7 +41,7 @@ export const home: typeof english = {
   todosUnknown: 'Det gick inte att se vad du har att göra',
   reportDue: 'Tidrapport att klarmarkera',
   reportOverdue: 'Försenad tidrapport',
-  reportReopened: 'Tidrapport öppnad igen',
+  reportReopened: 'Tidrapport upplåst',
   dueBy: '{{period}} · senast {{date}}',
   wasDue: '{{period}} · skulle vara klar {{date}}',
 };

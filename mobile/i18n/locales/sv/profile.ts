@@ -76,7 +76,7 @@ export const profile: typeof english = {
     employmentStart: 'Anställd sedan',
   },
   deletion: {
-    title: 'Radera mina data',
+    title: 'Radera mina uppgifter',
     intro:
       'Du kan be arbetsgivaren att radera dina personuppgifter. HR beslutar, och inget raderas innan dess.',
     erased: 'Det här raderas',

@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'Inställningar',
   location: 'Plats',
-  locationSwitch: 'Lägg till min plats när jag stämplar',
+  locationSwitch: 'Lägg till min plats',
   locationOn: 'Bara just när du stämplar in eller ut. Det går lika bra att stämpla utan.',
   locationOff: 'Din arbetsgivare samlar inte in plats',
   locationOffDetail: 'Appen läser aldrig av var du är.',

@@ -9,6 +9,8 @@ export const unsent: typeof english = {
   waitingForConnection: 'Väntar på anslutning',
   sending: 'Skickar',
   explanation: 'De här är sparade på telefonen, men din arbetsgivare har inte fått dem än.',
+  notYet: 'Inte skickat än',
+  show: 'Visa oskickade poster',
   sendNow: 'Skicka nu',
   stillStalled: 'Fortfarande ingen anslutning',
   savedAt: 'Sparad {{moment}}',
