@@ -86,5 +86,5 @@ export const beforeEmployment = (field: string, employmentStart: CalendarDate): 
 export const dayLocked = (date: CalendarDate): Refusal =>
   new Refusal('period_locked', {
     en: `The time report for ${formatDate(date, 'en')} is locked. Ask HR to reopen it.`,
-    sv: `Tidrapporten för den ${formatDate(date, 'sv')} är låst. Be HR att öppna den igen.`,
+    sv: `Tidrapporten för den ${formatDate(date, 'sv')} är låst. Be HR låsa upp den.`,
   });

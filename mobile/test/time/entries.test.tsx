@@ -122,7 +122,7 @@ test('a shift of over a day keeps its end date in the form, and can be confirmed
   sees('Is this shift right?');
 
   await press('Correct it');
-  await press('Keep 26 h, it is right');
+  await press('26 h is right');
   expect(api.me.entries).toMatchObject([{ outAt: at(api, '09-15 09:00'), lengthConfirmed: true }]);
   expect(screen.queryByText('Is this shift right?')).toBeNull();
 });
