@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { Animated, Keyboard, ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 
 import { useEntrance } from '@/hooks/use-entrance';
 import { useFailureText } from '@/hooks/use-failure-text';
@@ -52,7 +52,6 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const ask = useCallback<Ask>(
     (question) =>
       new Promise((resolve) => {
-        Keyboard.dismiss();
         const answer = (confirmed?: boolean): void => {
           setQuestions((open) => open.filter((other) => other.answer !== answer));
           resolve(confirmed);

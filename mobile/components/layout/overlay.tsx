@@ -1,5 +1,5 @@
 import { useEffect, useId, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Observable } from '@/services/observable';
@@ -40,6 +40,8 @@ function useIsCovered(): boolean {
 export function Overlay({ label, placement, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const isCovered = useIsCovered();
+  // A keyboard that is up already would hide it: only one that opens later is made room for.
+  useEffect(() => Keyboard.dismiss(), []);
   const layer = (
     <View
       style={styles.scrim}

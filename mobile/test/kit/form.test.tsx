@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Calendar, instantOfTyped, invalidInput, offsetChangesOf, text } from '@timecard/domain';
+import { Keyboard } from 'react-native';
 import { object } from 'yup';
 
 import { ChoiceField, DateField, FormScreen, Text, TextField, TypedTimeField, useForm } from '@/components';
@@ -151,4 +152,11 @@ test("a redraw leaves an open picker alone, or Android's dialog would jump back 
   jest.setSystemTime(Date.now() + 86_400_000);
   await type('Name', 'Åsa');
   expect(watchedByAndroid()).toEqual(before);
+});
+
+test('the keyboard goes when a layer opens, since it would lie over it', async () => {
+  await type('Name', 'Åsa');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await press('Back');
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
