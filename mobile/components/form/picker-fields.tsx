@@ -6,7 +6,7 @@ import {
   type CalendarDate,
   type TimeOfDay,
 } from '@timecard/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLanguage, useT } from '@/i18n';
@@ -43,18 +43,18 @@ export function ChoiceField(props: FieldProps & { options: readonly Choice[] }):
   const { name, label, icon, hint, disabled, options } = props;
   const t = useT();
   const { value, setValue, error, anchor } = useFormField<string>(name);
-  const chosen = options.find((option) => option.value === value);
-  // Without a line for the present value, a picker would seem to have its first option chosen.
-  const current = chosen ?? { value, label: value || t('common.form.choose') };
-  const state = { label, shown: current.label, disabled, invalid: error !== undefined };
+  // Without a line for its value, a picker would seem to have its first option chosen. That line
+  // stays, since pickers go by position and the others would move under the finger.
+  const [first] = useState(value);
+  const unlisted = [...new Set([first, value])]
+    .filter((own) => !options.some((option) => option.value === own))
+    .map((own) => ({ value: own, label: own || t('common.form.choose') }));
+  const lines = [...unlisted, ...options];
+  const shown = lines.find((line) => line.value === value)!.label;
+  const state = { label, shown, disabled, invalid: error !== undefined };
   return (
     <FieldFrame ref={anchor} error={error} hint={hint} icon={icon}>
-      <ChoiceInput
-        {...state}
-        value={value}
-        onChange={setValue}
-        options={chosen ? options : [current, ...options]}
-      >
+      <ChoiceInput {...state} value={value} onChange={setValue} options={lines}>
         <PickedValue {...state} icon={icon} empty={value === ''} />
       </ChoiceInput>
     </FieldFrame>
