@@ -28,7 +28,7 @@ test('the summary sets worked against expected up to yesterday, and words tell t
   await openTimeTab();
 
   sees('18 h 15 min');
-  sees('Worked, 4 h of it today');
+  sees('Worked, including 4 h today');
   sees('24 h');
   sees('−9 h 45 min');
   sees('3 Oct');

@@ -8,7 +8,7 @@ export const time = {
   status: { open: 'Open', complete: 'Complete', approved: 'Approved', reopened: 'Reopened' },
 
   worked: 'Worked',
-  ofWhichToday: '{{duration}} of it today',
+  ofWhichToday: 'including {{duration}} today',
   expected: 'Expected',
   expectedSoFar: 'Expected before today',
   difference: 'Difference',
