@@ -32,7 +32,7 @@ const TOKEN: FastifySchema = {
   consumes: [FORM],
   unchecked: {
     body: objectOf({
-      client_id: CLIENT,
+      client_id: optional(CLIENT),
       grant_type: oneOf(['authorization_code', 'refresh_token']),
       code: optional(TEXT),
       code_verifier: optional(TEXT),
@@ -57,7 +57,7 @@ const REVOKE: FastifySchema = {
   summary: 'Sign out by revoking a refresh token',
   consumes: [FORM],
   unchecked: {
-    body: objectOf({ client_id: CLIENT, token: TEXT }),
+    body: objectOf({ client_id: optional(CLIENT), token: TEXT }),
     response: { 200: { description: 'The token no longer works.', type: 'null' }, '4xx': OAUTH_ERROR },
   },
 };

@@ -141,3 +141,15 @@ test('clean-up removes what has expired, and keeps idempotency keys for over a y
   expect(await rowsAfter(366)).toEqual([0, 0, 0, 2, 1]);
   expect(await rowsAfter(401)).toEqual([0, 0, 0, 2, 0]);
 });
+
+test("OAuth's shortest forms, with no client_id, refresh and revoke", async () => {
+  const { url, tokens, statusWith } = await startSignedIn();
+  const post = (path, form) => fetch(url + path, { method: 'POST', body: new URLSearchParams(form) });
+  const refresh = { grant_type: 'refresh_token', refresh_token: tokens.refresh_token };
+
+  expect((await post('/auth/token', { ...refresh, client_id: 'another' })).status).toBe(401);
+  const renewed = await (await post('/auth/token', refresh)).json();
+  expect(await statusWith(renewed.access_token)).toBe(200);
+  await post('/auth/revoke', { token: renewed.refresh_token });
+  expect(await statusWith(renewed.access_token)).toBe(401);
+});

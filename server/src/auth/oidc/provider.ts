@@ -123,6 +123,12 @@ export async function createProvider(
   const redirectUris = redirectUrisOf(publicUrl, site);
   provider.Client.prototype.redirectUriAllowed = (uri: string) =>
     redirectUris.includes(uri) || (!!site.allowsDevelopmentApps && isDevelopmentApp(uri));
+  // OAuth asks no client_id of a public client that refreshes or revokes, but the library does.
+  Object.defineProperty(provider.OIDCContext.prototype, 'body', {
+    set(form: object) {
+      Object.defineProperty(this, 'body', { value: { client_id: CLIENT_ID, ...form } });
+    },
+  });
   provider.proxy = true;
   provider.on('server_error', (_ctx, error) => log.error({ err: error }, 'sign-in failed'));
   return provider;
