@@ -1,6 +1,6 @@
 import type { Language, Words } from './language';
 
-export interface RefusalDetails {
+interface RefusalDetails {
   /** The input field at fault. */
   field?: string;
   /** The record that stands in the way. */

@@ -66,7 +66,7 @@ const HR_ROUTES: Routes[] = [
 const REQUEST_TIMEOUT_MS = 300_000;
 
 /** Room for a phone to send a long queue at once, and to refresh its screens meanwhile. */
-export const DEFAULT_RATE_LIMIT = 3000;
+const DEFAULT_RATE_LIMIT = 3000;
 
 export interface AppOptions extends SiteOptions {
   /** The folder of the app's web build. */

@@ -59,9 +59,6 @@ export const isEditableAbsence = ({ status }: AbsenceRequest): boolean =>
 
 type Times = Pick<AbsenceRequest, 'fromAt' | 'toAt'>;
 
-export const isWholeDays = ({ fromAt, toAt }: Times, calendar: Calendar): boolean =>
-  toAt !== null && toAt > fromAt && calendar.isStartOfDay(fromAt) && calendar.isStartOfDay(toAt);
-
 /** `3–5 Jun`, `29 Sep 11:00 – 1 Oct`, `14 Sep 09:00–11:00` or `from 29 Sep 11:00` */
 export function formatAbsenceTimes({ fromAt, toAt }: Times, calendar: Calendar, language: Language): string {
   const firstDay = calendar.dateOf(fromAt);

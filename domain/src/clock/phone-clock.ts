@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 export const PHONE_TIME_HEADER = 'Phone-Time';
 
 /** How far a clock may be off, and a time may lie ahead, without remark. */
-export const CLOCK_TOLERANCE_MINUTES = 5;
+const CLOCK_TOLERANCE_MINUTES = 5;
 
 /** The time that "future" is judged by. */
 export interface Present {

@@ -14,7 +14,7 @@ import { LONG_SHIFT_MINUTES, workedMinutesOf, type ClockEntry } from './entry';
 
 // What a form starts from. Nothing here is ever stored without the employee's own Save.
 
-export interface SuggestedTimes {
+interface SuggestedTimes {
   inAt: Instant;
   outAt: Instant;
 }

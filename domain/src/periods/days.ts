@@ -61,7 +61,7 @@ export function daysOf(range: DateRange, records: TimeRecords, context: DayConte
   return datesIn(range).map((date) => dayOf(date, worked.get(date) ?? 0, spans, context));
 }
 
-export interface Balance {
+interface Balance {
   workedMinutes: number;
   expectedMinutes: number;
   differenceMinutes: number;

@@ -6,7 +6,7 @@ import { openEntryOf, totalMinutesOf, type ClockEntry } from '../clock/entry';
 import { Refusal } from '../refusal';
 import { isLockedStatus, UNTOUCHED_PERIOD, type PeriodState } from './period';
 
-export interface CompletionContext {
+interface CompletionContext {
   calendar: Calendar;
   now: Instant;
   /** At least the period's entries and the open one. */

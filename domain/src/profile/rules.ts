@@ -38,7 +38,7 @@ export const withMasks = ({ employee, salary, ...rest }: Profile): Profile => ({
   ...rest,
 });
 
-export interface EditContext {
+interface EditContext {
   now: Instant;
   newId: () => string;
 }

@@ -8,7 +8,7 @@ import { installOwnMessages, REQUIRED } from './messages';
 // yup reads its messages as each schema is built, and every schema imports this module first.
 installOwnMessages();
 
-export const MAX_TEXT_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 2000;
 
 const INSTANT =
   /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
@@ -20,8 +20,13 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 export const checked = (name: string, words: Words, check: (value: string) => boolean): StringSchema =>
   string().test({ name, message: words, skipAbsent: true, test: (value) => check(value!) });
 
-const isWithinYears = (value: string, first: number, last: number): boolean =>
-  value >= `${first}` && value < `${last + 1}`;
+const FIRST_DATE_YEAR = 1900;
+
+// In UTC, so that whatever is accepted can be sent back as it was stored.
+function isWithinYears(value: string, first: number): boolean {
+  const year = new Date(value).getUTCFullYear();
+  return first <= year && year <= LAST_YEAR;
+}
 
 export const instant = (): StringSchema =>
   checked(
@@ -30,22 +35,23 @@ export const instant = (): StringSchema =>
       en: `Must be a real time from ${FIRST_YEAR} to ${LAST_YEAR} with an offset, such as 2026-09-14T08:00:00+02:00.`,
       sv: `Måste vara en verklig tid från ${FIRST_YEAR} till ${LAST_YEAR} med tidszon, som 2026-09-14T08:00:00+02:00.`,
     },
-    (value) =>
-      INSTANT.test(value) &&
-      isCalendarDate(value.slice(0, 10)) &&
-      isWithinYears(value, FIRST_YEAR, LAST_YEAR),
+    (value) => INSTANT.test(value) && isCalendarDate(value.slice(0, 10)) && isWithinYears(value, FIRST_YEAR),
   ).meta({ jsonSchema: { format: 'date-time' } });
 
 export const calendarDate = (): StringSchema =>
   checked(
     'date',
-    { en: 'Must be a real date, such as 2026-09-14.', sv: 'Måste vara ett verkligt datum, som 2026-09-14.' },
-    (value) => isCalendarDate(value) && isWithinYears(value, 1900, LAST_YEAR),
+    {
+      en: `Must be a real date from ${FIRST_DATE_YEAR} to ${LAST_YEAR}, such as 2026-09-14.`,
+      sv: `Måste vara ett verkligt datum från ${FIRST_DATE_YEAR} till ${LAST_YEAR}, som 2026-09-14.`,
+    },
+    (value) => isCalendarDate(value) && isWithinYears(value, FIRST_DATE_YEAR),
   ).meta({ jsonSchema: { format: 'date' } });
 
 export const uuid = (): StringSchema =>
   checked('uuid', { en: 'Must be a UUID.', sv: 'Måste vara ett UUID.' }, (value) => UUID.test(value)).meta({
-    jsonSchema: { format: 'uuid' },
+    // The converter's own pattern would rule out the newer versions.
+    jsonSchema: { format: 'uuid', pattern: undefined },
   });
 
 export const text = (maxLength: number = MAX_TEXT_LENGTH): StringSchema =>

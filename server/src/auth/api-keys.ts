@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { hashSecret } from './bearer';
 import { newSecret } from './secrets';
 
-export interface ApiKey {
+interface ApiKey {
   id: string;
   name: string;
   createdAt: Instant;

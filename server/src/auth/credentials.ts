@@ -10,7 +10,7 @@ import { passwordMatches } from './passwords';
 const MAX_ATTEMPTS = 10;
 const WINDOW_MINUTES = 15;
 
-export type Verdict =
+type Verdict =
   | { outcome: 'accepted'; identities: Identity[] }
   | { outcome: 'throttled'; minutes: number }
   | { outcome: 'wrong' | 'left' };

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+import { getSystemErrorMap } from 'node:util';
+
 import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import manifest from '../../../package.json' with { type: 'json' };
@@ -31,9 +33,15 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   throw error;
 });
 
+/** `staff.csv: no such file or directory`, where Node's own message would name its system call. */
+function messageOf({ errno = 0, path, message }: NodeJS.ErrnoException): string {
+  const [, cause] = getSystemErrorMap().get(errno) ?? [];
+  return cause && path ? `${path}: ${cause}` : message;
+}
+
 program.parseAsync().catch((error: Error) => {
   const isMisuse = error instanceof CommanderError;
   // Commander has already printed what it found itself.
-  if (!isMisuse || error instanceof InvalidArgumentError) console.error(`error: ${error.message}`);
+  if (!isMisuse || error instanceof InvalidArgumentError) console.error(`error: ${messageOf(error)}`);
   process.exitCode = isMisuse ? error.exitCode && MISUSED : FAILED;
 });

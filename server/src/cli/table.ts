@@ -1,8 +1,10 @@
 type Cell = string | number | boolean | null | undefined;
 
-// People's own text must not move the cursor or break a row.
+/** People's own text must not move the cursor or break a row. */
+export const printable = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
+
 const shown = (cell: Cell): string =>
-  typeof cell === 'boolean' ? (cell ? 'yes' : 'no') : String(cell ?? '').replace(/\p{Cc}+/gu, ' ');
+  typeof cell === 'boolean' ? (cell ? 'yes' : 'no') : printable(String(cell ?? ''));
 
 /** Prints rows under their keys as headings, or the sentence `whenEmpty`. */
 export function printTable(rows: readonly Record<string, Cell>[], whenEmpty: string): void {

@@ -34,6 +34,9 @@ export class FaultyRows extends Refusal {
   }
 }
 
+/** How many HR systems write "until further notice". */
+const NO_LAST_DAY = '9999-12-31';
+
 function tidied(values: StaffRow['values']): StaffRow['values'] {
   const tidy: StaffRow['values'] = {};
   for (const field of STAFF_FIELDS) {
@@ -42,6 +45,7 @@ function tidied(values: StaffRow['values']): StaffRow['values'] {
   }
   if (typeof tidy.workEmail === 'string') tidy.workEmail = emailKeyOf(tidy.workEmail);
   if (typeof tidy.country === 'string') tidy.country = tidy.country.toUpperCase();
+  if (tidy.employmentEnd === NO_LAST_DAY) tidy.employmentEnd = null;
   return tidy;
 }
 

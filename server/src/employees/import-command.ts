@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 
 import { withCompany, type CompanyOption } from '../cli/session';
+import { printable } from '../cli/table';
 import { FaultyRows } from './check';
 import { importStaff, type ImportOptions, type ImportResult } from './import';
 import { readStaffFile, type ReadOptions } from './staff-file/read';
@@ -23,8 +24,7 @@ const showProgress: ImportOptions['onProgress'] = (step, done, total) => {
     console.error(`${step} ${done} of ${total} rows`);
 };
 
-// A file's own text must not move the cursor.
-const warn = (line: string): void => console.error(line.replace(/\p{Cc}+/gu, ' '));
+const warn = (line: string): void => console.error(printable(line));
 
 const lineOf = ({ row, field, message }: RowFault): string =>
   `Row ${row}${field ? `, ${field}` : ''}: ${message}`;

@@ -8,7 +8,7 @@ export type StoredEmployee = StaffValues & Pick<EmployeeRow, 'id' | 'createdAt' 
 
 export const STORED_COLUMNS = [...STAFF_FIELDS, 'id', 'createdAt', 'editedFields'] as const;
 
-export interface Merge {
+interface Merge {
   values: StaffValues;
   changed: StaffField[];
   /** Fields where the record differs from what the employee has entered. */

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
-import type { RefusalBody } from '@timecard/domain';
+import { PHONE_TIME_HEADER, type RefusalBody } from '@timecard/domain';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { isSchema, type Schema } from 'yup';
 
@@ -39,8 +39,9 @@ function responsesOf({ response }: FastifySchema): object {
 
 function described({ unchecked, ...checked }: FastifySchema, method: string | string[]): FastifySchema {
   const schema = { ...checked, ...unchecked };
-  const isEmployeeWrite = method !== 'GET' && schema.security?.some((scheme) => 'employee' in scheme);
-  const parts = Object.entries({ ...(isEmployeeWrite && { headers: writeHeaders }), ...schema });
+  const [scheme] = schema.security ?? [];
+  const headers = scheme && 'hrKey' in scheme ? writeHeaders.omit([PHONE_TIME_HEADER]) : writeHeaders;
+  const parts = Object.entries({ ...(method !== 'GET' && scheme && { headers }), ...schema });
   return {
     ...Object.fromEntries(
       parts.map(([name, part]) => [name, isSchema(part) ? jsonSchemaOf(part as Schema) : part]),

@@ -70,11 +70,11 @@ const listed = ({ hasEntries, ...period }: TimePeriod & { hasEntries: boolean })
 
 export async function periodPage(view: View, query: PageQuery): Promise<Page<TimePeriod>> {
   const [lastStart] = cursorOf(query, 1) ?? [];
-  if (lastStart !== undefined && !isCalendarDate(lastStart)) throw badCursor();
+  const current = currentRangeOf(view);
+  if (lastStart !== undefined && !(isCalendarDate(lastStart) && lastStart <= current.start))
+    throw badCursor();
   const { periodLength } = view.company.settings;
-  const newest = lastStart
-    ? periodBefore(periodOf(lastStart, periodLength), periodLength)
-    : currentRangeOf(view);
+  const newest = lastStart ? periodBefore(periodOf(lastStart, periodLength), periodLength) : current;
   const limit = limitOf(query, PERIODS_A_PAGE);
   const periods = periodsBack(view, newest, await firstDayOf(view, view.employee.employmentStart), limit + 1);
   const { items, nextCursor } = pageOf(periods, limit, ({ start }) => [start]);

@@ -1,8 +1,8 @@
 import {
   calendarDate,
   completionSchema,
-  notFound,
   periodOf,
+  Refusal,
   reopenRequestSchema,
   type CalendarDate,
   type DateRange,
@@ -24,8 +24,16 @@ const params = object({ id: calendarDate().required() });
 
 function periodWithId({ company }: Account, id: CalendarDate): DateRange {
   const period = periodOf(id, company.settings.periodLength);
-  if (period.start !== id) throw notFound();
-  return period;
+  if (period.start === id) return period;
+  throw new Refusal(
+    'not_found',
+    {
+      en: `A period's id is its first day, here ${period.start}.`,
+      sv: `En periods id är dess första dag, här ${period.start}.`,
+    },
+    { field: 'id' },
+    404,
+  );
 }
 
 export const periodRoutes: Routes = (api, { writer, read, now }) => {

@@ -99,3 +99,12 @@ test('a plain decision is on the request as it was last listed', async () => {
     /Sick child .* 2 Mar 08:00 – 3 Mar .* registered .* ended by HR/,
   );
 });
+
+test('a file that is not there is named in plain words', async () => {
+  const { cli } = await startOffice();
+
+  expect(await cli('employees', 'import', 'missing.csv')).toMatchObject({
+    code: 1,
+    stderr: 'error: missing.csv: no such file or directory\n',
+  });
+});

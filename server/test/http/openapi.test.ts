@@ -26,6 +26,7 @@ test('every route describes its answer, and each record is listed once', async (
   expect(document.paths['/clock'].post.responses[200].content['application/json'].schema).toEqual({
     $ref: '#/components/schemas/ClockEntry',
   });
+  expect(document.paths['/clock/{id}'].put.parameters[0].schema).toEqual({ type: 'string', format: 'uuid' });
   expect(document.paths['/auth/token'].post.requestBody.content).toHaveProperty([
     'application/x-www-form-urlencoded',
   ]);

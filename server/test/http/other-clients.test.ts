@@ -58,3 +58,38 @@ test('null for an optional field, and a body in another encoding, are refused wi
     body: { message: 'The body is not UTF-8.' },
   });
 });
+
+test('an instant is judged in UTC, so that one which is accepted can be sent back', async () => {
+  const { employee } = await startCompany();
+  const until = (toAt) => employee.post('/absences', { reasonCode: 'holiday', toAt });
+
+  expect((await until('2079-12-31T23:59:59-14:00')).body).toMatchObject({
+    code: 'invalid_input',
+    field: 'toAt',
+  });
+  const absence = await accepted(until('2079-12-31T23:59:59Z'));
+  expect(await accepted(employee.put(`/absences/${absence.id}`, absence))).toMatchObject({
+    toAt: absence.toAt,
+  });
+});
+
+test('a period asked for by another of its days names its id, and a cursor cannot lead ahead', async () => {
+  const { employee } = await startCompany();
+  const cursor = Buffer.from('9999-12-01').toString('base64url');
+
+  expect(await employee.get('/periods/2026-09-14')).toMatchObject({
+    status: 404,
+    body: { message: expect.stringContaining('2026-09-01') },
+  });
+  expect((await employee.get(`/periods?cursor=${cursor}`)).body.field).toBe('cursor');
+});
+
+test('an employment that ends on 9999-12-31 has no last day', async () => {
+  const { employee, hr } = await startCompany();
+  const { employeeNumber, firstName, lastName, workEmail, employmentStart } = employee;
+  const items = [
+    { employeeNumber, firstName, lastName, workEmail, employmentStart, employmentEnd: '9999-12-31' },
+  ];
+
+  expect(await accepted(hr.post('/hr/employees', { items }))).toMatchObject({ unchanged: 1 });
+});

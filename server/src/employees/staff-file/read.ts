@@ -7,7 +7,7 @@ export interface ReadOptions {
   dateOrder?: DateOrder;
 }
 
-export interface StaffFile {
+interface StaffFile {
   rows: StaffRow[];
   faults: RowFault[];
   ignoredColumns: string[];

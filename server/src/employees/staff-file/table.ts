@@ -5,7 +5,7 @@ import { MAX_IMPORT_ROWS, REQUIRED_FIELDS, STAFF_FIELDS, type StaffField } from 
 /** The file as a whole cannot be used. */
 export class StaffFileError extends Error {}
 
-export interface Table {
+interface Table {
   /** As the file spells them. */
   headings: string[];
   fields: (StaffField | undefined)[];
