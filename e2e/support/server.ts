@@ -21,8 +21,11 @@ function addressOf(child) {
   });
 }
 
-/** The real server on a free loopback port, with storage of its own and a clock that can be set. */
-export async function startServer() {
+/**
+ * The real server on a free loopback port, with storage of its own and a clock that can be set.
+ * With `demoAt` it is the demo, whose sample data leads up to that time.
+ */
+export async function startServer({ demoAt } = {}) {
   const webDir = process.env.TIMECARD_WEB_DIR ?? join(ROOT, 'dist/app');
   if (!existsSync(join(webDir, 'index.html')))
     throw new Error(`No web build in ${webDir}. Run "npm run build".`);
@@ -30,10 +33,16 @@ export async function startServer() {
   // No setting of the machine's may point a test at real data.
   const inherited = Object.entries(process.env).filter(([name]) => !/^(TIMECARD_|DATABASE_URL$)/.test(name));
   const env = { ...Object.fromEntries(inherited), TIMECARD_DATA_DIR: folder, TIMECARD_WEB_DIR: webDir };
+  // The demo makes a temporary folder of its own, which then goes with this one.
+  const demoEnv = demoAt && {
+    TMPDIR: folder,
+    TIMECARD_LOG_LEVEL: 'info',
+    E2E_CLOCK_OFFSET_MS: String(Date.parse(demoAt) - Date.now()),
+  };
 
-  const child = spawn(process.execPath, [...TIMECARD, 'serve', '--port', '0'], {
+  const child = spawn(process.execPath, [...TIMECARD, demoAt ? 'demo' : 'serve', '--port', '0'], {
     cwd: ROOT,
-    env,
+    env: { ...env, ...demoEnv },
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
