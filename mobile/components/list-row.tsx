@@ -22,7 +22,6 @@ export function ListRow({ title, detail, icon, tone, trailing, onPress }: RowPro
   const { cramped } = useTheme();
   const content = (
     <>
-      {' '}
       {icon && !cramped && <IconBadge name={icon} tone={tone} />}
       <View style={styles.middle}>
         <View style={[styles.words, cramped && styles.wholeLine]}>
