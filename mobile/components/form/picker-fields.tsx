@@ -145,13 +145,13 @@ export function DateField(props: DateFieldProps): ReactNode {
   const { name, hint, optional, longAgo, icon = 'calendar', ...row } = props;
   const {
     enteredDate: value,
-    setValue,
+    enter,
     touch,
     error,
     anchor,
   } = useDateField<CalendarDate>(name, { dateOf: (date) => date, longAgo });
   const onChange = (next: string): void => {
-    setValue(next);
+    enter(next);
     touch();
   };
   return (
@@ -165,7 +165,7 @@ export function DateField(props: DateFieldProps): ReactNode {
         invalid={error !== undefined}
       />
       {optional && value !== '' && !row.disabled && (
-        <ClearButton label={row.label} onPress={() => setValue('')} />
+        <ClearButton label={row.label} onPress={() => enter('')} />
       )}
     </FieldFrame>
   );

@@ -44,12 +44,12 @@ export function TypedTimeField(props: Props): ReactNode {
     return instant instanceof Refusal ? instant.words[language] : undefined;
   };
 
-  const { value, enteredDate, setValue, touch, error, anchor } = useDateField<TypedTime>(name, {
+  const { value, enteredDate, enter, setValue, touch, error, anchor } = useDateField<TypedTime>(name, {
     dateOf: ({ date }) => date,
     validate: faultOf,
   });
   const change = (part: Partial<TypedTime>): void => {
-    setValue({ date: enteredDate, time: value.time, ...part });
+    (part.date === undefined ? setValue : enter)({ date: value.date, time: value.time, ...part });
     touch();
   };
   const { date, time } = dated(value);

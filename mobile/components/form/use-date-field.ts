@@ -18,6 +18,8 @@ interface Options<Value> {
 interface DateState<Value> extends FieldState<Value> {
   /** As it was entered, which the form's value may not be. */
   enteredDate: string;
+  /** `setValue` for a change of the date. */
+  enter: (value: Value) => void;
 }
 
 /**
@@ -41,7 +43,7 @@ export function useDateField<Value>(name: string, options: Options<Value>): Date
     ...field,
     enteredDate: isStray ? stray.date : held,
     error: isStray ? checkYear : field.error,
-    setValue(next) {
+    enter(next) {
       const date = dateOf(next);
       const fits = date === '' || isWithin(date, longAgo ? IN_A_LIFETIME : IN_CALENDAR);
       latest.current = fits ? undefined : { date, insteadOf: held };
