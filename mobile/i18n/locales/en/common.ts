@@ -17,7 +17,7 @@ export const common = {
   loading: 'Loading',
   tryAgain: 'Try again',
   connectionNeeded: 'Connection needed',
-  connectionAdvice: 'Connect to the internet and try again.',
+  connectionAdvice: 'The server could not be reached. Check your connection and try again.',
   loadFailed: 'This could not be loaded',
   failureAdvice: 'Something went wrong. Try again in a moment.',
   form: {

@@ -50,7 +50,7 @@ export const time = {
   refused_one: 'An entry was refused',
   refused_other: '{{count}} entries were refused',
   refusedByLock: 'The report was locked then, and is open again now.',
-  refusedKept: 'It is kept on this phone, and does not count until your employer has accepted it.',
+  refusedKept: 'The time is kept on this phone, and does not count until your employer has accepted it.',
 
   lock: {
     complete: 'Locked, and waiting for approval',

@@ -19,7 +19,7 @@ export const common: typeof english = {
   loading: 'Hämtar',
   tryAgain: 'Försök igen',
   connectionNeeded: 'Anslutning krävs',
-  connectionAdvice: 'Anslut till internet och försök igen.',
+  connectionAdvice: 'Det gick inte att nå servern. Kontrollera anslutningen och försök igen.',
   loadFailed: 'Det gick inte att hämta',
   failureAdvice: 'Något gick fel. Försök igen om en stund.',
   form: {

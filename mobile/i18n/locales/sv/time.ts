@@ -52,7 +52,7 @@ export const time: typeof english = {
   refused_one: 'Ett pass har nekats',
   refused_other: '{{count}} pass har nekats',
   refusedByLock: 'Rapporten var låst då, men är nu upplåst.',
-  refusedKept: 'Det finns kvar på telefonen och räknas inte förrän arbetsgivaren har tagit emot det.',
+  refusedKept: 'Tiden finns kvar på telefonen och räknas inte förrän arbetsgivaren har tagit emot den.',
 
   lock: {
     complete: 'Låst, väntar på godkännande',

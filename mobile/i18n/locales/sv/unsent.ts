@@ -23,7 +23,7 @@ export const unsent: typeof english = {
   discard: 'Släng',
   discardTitle_one: 'Vill du slänga posten?',
   discardTitle_other: 'Vill du slänga de {{count}} posterna?',
-  discardMessage: 'Din arbetsgivare får då aldrig:\n{{items}}',
+  discardMessage: 'Det här skickas då aldrig till din arbetsgivare:\n{{items}}',
   empty: 'Allt är skickat',
   emptyDetail: 'Din arbetsgivare har allt som du har gjort på den här telefonen.',
   change: 'Ändring',
