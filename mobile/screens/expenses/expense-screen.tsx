@@ -74,4 +74,4 @@ export function ExpenseScreen({ route }: RouteProps<'Expense'>): ReactNode {
 
 export const ScanReceiptScreen = (): ReactNode => <ExpenseForm beginsWithScan />;
 
-const styles = StyleSheet.create({ sum: { flexShrink: 1 } });
+const styles = StyleSheet.create({ sum: { maxWidth: '100%' } });

@@ -6,6 +6,7 @@ import { useSessionState } from '@/features/session/context';
 import { useSignIn } from '@/features/session/use-sign-in';
 import { useFailureText } from '@/hooks/use-failure-text';
 import { useT } from '@/i18n';
+import { useTheme } from '@/theme';
 
 import { WelcomeFrame } from './welcome-frame';
 
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactNode {
   const textOf = useFailureText();
   const state = useSessionState();
   const signIn = useSignIn();
+  const { cramped } = useTheme();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<{ error: unknown }>();
 
@@ -30,8 +32,9 @@ export function SignInScreen(): ReactNode {
         <Notice tone="danger" announce title={t('signIn.failed')} message={textOf(failure.error)} />
       ) : state.status === 'signedOut' && state.expired ? (
         <Notice tone="warning" announce title={t('signIn.expired')} message={t('signIn.expiredDetail')} />
-      ) : (
+      ) : cramped ? null : (
         <View>
+          {' '}
           <ListRow icon="clock" title={t('signIn.clock')} detail={t('signIn.clockDetail')} />
           <ListRow icon="absence" title={t('signIn.absence')} detail={t('signIn.absenceDetail')} />
           <ListRow icon="receipt" title={t('signIn.pay')} detail={t('signIn.payDetail')} />
