@@ -81,6 +81,7 @@ test('HR closes an entry, completes, approves and exports a report', async () =>
   expect(await run('export time --from 2020-03 --to 2020-03')).toMatch(
     /,460,2020-03-01,approved,edited,[^,]+,hr,/,
   );
+  expect(await run('changes --limit 2')).toContain('There is more. Go on with --cursor 2');
   expect(await run('changes --cursor 2')).toMatch(/hr .* period +completed[^]*approved[^]*--cursor 4/);
 });
 
