@@ -7,6 +7,7 @@ import {
   STAFF_FIELDS,
   staffRecordSchema,
   type RowFault,
+  type StaffField,
   type StaffRecord,
   type StaffRow,
 } from './staff-record';
@@ -62,6 +63,17 @@ export function checkRows(rows: StaffRow[], language: Language): { sound: Checke
   return { sound, faults };
 }
 
+/**
+ * A number that is given to a new person would hand them the old one's account and payslips.
+ * A new surname with a new address is only a marriage.
+ */
+function isAnotherPerson(stored: StoredEmployee, record: StaffRecord): boolean {
+  const differs = (field: StaffField): boolean =>
+    Boolean(stored[field] && record[field]) && stored[field]?.toLowerCase() !== record[field]?.toLowerCase();
+  const name = stored.editedFields.includes('firstName') ? 'lastName' : 'firstName';
+  return differs('workEmail') && ([name, 'personalIdNumber', 'birthDate'] as const).some(differs);
+}
+
 /** The faults that show only beside the other rows and the stored staff. */
 export function clashesOf(
   rows: CheckedRow[],
@@ -89,7 +101,15 @@ export function clashesOf(
         sv: `Den tillhör anställningsnummer ${owner}, inte ${record.employeeNumber}.`,
       });
     }
-    const { employmentStart, employmentEnd } = merge(staff.get(record.employeeNumber), record).values;
+    const stored = staff.get(record.employeeNumber);
+    if (stored && isAnotherPerson(stored, record)) {
+      const holder = `${stored.firstName} ${stored.lastName} (${stored.workEmail})`;
+      refuse('employeeNumber', {
+        en: `It belongs to ${holder}. Give a new person a new number. If it is the same person, change the work email in an import of its own.`,
+        sv: `Det tillhör ${holder}. Ge en ny person ett nytt nummer. Är det samma person, ändra e-postadressen i en egen import.`,
+      });
+    }
+    const { employmentStart, employmentEnd } = merge(stored, record).values;
     if (employmentEnd && employmentEnd < employmentStart) {
       refuse('employmentEnd', ENDS_BEFORE_START);
     }

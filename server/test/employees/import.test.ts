@@ -133,3 +133,20 @@ test('simultaneous imports of one list create each employee once', async () => {
   expect(answers.map(({ body }) => body.created).sort()).toEqual([0, 0, 0, 2]);
   expect(await staff()).toHaveLength(2);
 });
+
+test("a leaver's number is not handed to a new person, while a new surname and address go through", async () => {
+  const { upsert, staff } = await startEmpty();
+  await upsert({ ...ASA, birthDate: '1990-05-01', employmentEnd: '2026-06-30' });
+  const namesake = { ...ASA, workEmail: 'asa2@example.com', birthDate: '2001-02-03' };
+  for (const successor of [{ ...PER, employeeNumber: ASA.employeeNumber }, namesake]) {
+    expect((await upsert(successor)).body.faults).toEqual([
+      {
+        row: 1,
+        field: 'employeeNumber',
+        message: expect.stringContaining('Åsa Lindkvist (asa@example.com)'),
+      },
+    ]);
+  }
+  await upsert({ ...ASA, lastName: 'Berg', workEmail: 'asa.berg@example.com' });
+  expect(await staff()).toMatchObject([{ firstName: 'Åsa', workEmail: 'asa.berg@example.com' }]);
+});
