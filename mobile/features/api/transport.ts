@@ -17,7 +17,14 @@ export interface Connection {
 export type Transport = (request: AxiosRequestConfig) => Promise<AxiosResponse>;
 
 export function createTransport({ server, language, now, adapter }: Connection): Transport {
-  const http = axios.create({ baseURL: server, timeout: TIMEOUT_MS, validateStatus: null, adapter });
+  // The API takes no cookies, and axios would read them for each request.
+  const http = axios.create({
+    baseURL: server,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    withXSRFToken: false,
+    adapter,
+  });
   return (request) => {
     const headers = { 'Accept-Language': language(), [PHONE_TIME_HEADER]: now(), ...request.headers };
     return http.request({ ...request, headers }).catch(() => {

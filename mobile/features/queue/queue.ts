@@ -108,8 +108,9 @@ export class Queue {
     return this.changeItem(key, (item) => ({ ...item, refusal }));
   }
 
-  remove({ key }: QueueItem): Promise<void> {
-    return this.change((items) => items.filter((item) => item.key !== key));
+  remove(done: Items): Promise<void> {
+    const keys = new Set(done.map(({ key }) => key));
+    return this.change((items) => items.filter(({ key }) => !keys.has(key)));
   }
 
   private holdFor(key: string, lateInput: Promise<object | null>): void {

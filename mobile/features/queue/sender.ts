@@ -13,6 +13,9 @@ import type { Queue } from './queue';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
+// Settling stores the queue and the cache and redraws the screen, so a backlog is settled in batches.
+const LARGEST_BATCH = 100;
+const SETTLED_SINGLY = 4;
 
 export interface SenderSetup {
   queue: Queue;
@@ -51,7 +54,7 @@ export class LaneSender {
   }
 
   hasUnsent(): boolean {
-    return this.nextItem() !== undefined;
+    return this.sendable().length > 0;
   }
 
   private async runUntilIdle(): Promise<void> {
@@ -75,40 +78,61 @@ export class LaneSender {
 
   private async drain(touched: Set<string>): Promise<void> {
     const { queue } = this.setup;
-    for (let item = this.nextItem(); item && !this.stopped; item = this.nextItem()) {
-      const hold = queue.holdOn(item);
+    for (let items = this.sendable(); items[0] && !this.stopped; items = this.sendable()) {
+      const hold = queue.holdOn(items[0]);
       if (hold) {
         await hold;
         continue;
       }
-      await this.deliver(item);
+      const accepted = new Map<QueueItem, unknown>();
+      const batch = items.slice(0, Math.min(LARGEST_BATCH, Math.max(1, items.length - SETTLED_SINGLY)));
+      try {
+        await this.deliver(batch, accepted, touched);
+      } finally {
+        await this.settle(accepted);
+      }
+    }
+  }
+
+  /** Sends the items in order, for as long as each is accepted and the next is unchanged and ready. */
+  private async deliver(
+    batch: QueueItem[],
+    accepted: Map<QueueItem, unknown>,
+    touched: Set<string>,
+  ): Promise<void> {
+    const { queue, api, receipts } = this.setup;
+    for (const item of batch) {
+      if (this.stopped || queue.holdOn(item) || !queue.items.get().includes(item)) return;
+      const kind = queue.kindOf(item);
+      try {
+        accepted.set(item, await kind.send(api, item, receipts));
+      } catch (error) {
+        if (!(error instanceof Refusal) || this.stopped) throw error;
+        await (kind.quiet ? queue.remove([item]) : queue.markFailed(item, error.toBody('en')));
+      }
       this.failedTries = 0;
-      for (const key of queue.kindOf(item).touches) touched.add(key);
+      for (const key of kind.touches) touched.add(key);
+      if (!accepted.has(item)) return;
     }
   }
 
-  private async deliver(item: QueueItem): Promise<void> {
-    const { queue, api, queries, receipts, saveQueries } = this.setup;
-    const kind = queue.kindOf(item);
-    let result: unknown;
-    try {
-      result = await kind.send(api, item, receipts);
-    } catch (error) {
-      if (!(error instanceof Refusal) || this.stopped) throw error;
-      return kind.quiet ? queue.remove(item) : queue.markFailed(item, error.toBody('en'));
-    }
-    // After a sign-out the item stays, and its owner's next try gets the same answer.
-    if (this.stopped) return;
-    // A read that began before this write would bring back the state without it.
-    await Promise.all(kind.touches.map((key) => queries.cancelQueries({ queryKey: [key] })));
-    kind.settle(queries, result);
+  /** Moves accepted items from the queue to the cache. Until then, a new try gets the same answers. */
+  private async settle(accepted: Map<QueueItem, unknown>): Promise<void> {
+    const { queue, queries, saveQueries } = this.setup;
+    // After a sign-out the items stay for their owner.
+    if (this.stopped || accepted.size === 0) return;
+    const items = [...accepted.keys()];
+    // A read that began before these writes would bring back the state without them.
+    const keys = new Set(items.flatMap((item) => queue.kindOf(item).touches));
+    await Promise.all([...keys].map((key) => queries.cancelQueries({ queryKey: [key] })));
+    for (const [item, result] of accepted) queue.kindOf(item).settle(queries, result);
     await saveQueries();
-    await queue.remove(item);
+    await queue.remove(items);
   }
 
-  private nextItem(): QueueItem | undefined {
+  private sendable(): QueueItem[] {
     const { queue } = this.setup;
-    return queue.items.get().find((item) => queue.kindOf(item).lane === this.lane && !queue.isStuck(item));
+    return queue.items.get().filter((item) => queue.kindOf(item).lane === this.lane && !queue.isStuck(item));
   }
 
   private retryLater(retryAfterMs: number): void {

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import {
   absenceEndedByClockIn,
   chronologically,
@@ -101,9 +101,11 @@ export function watchTimeBook(queries: QueryClient, queue: Queue, employeeId: st
       return last.book;
     },
     subscribe(listener) {
+      // Told afterwards, so that many changes to the cache cost one new book.
+      const afterwards = notifyManager.batchCalls(listener);
       const stops = [
         queue.items.subscribe(listener),
-        queries.getQueryCache().subscribe(({ type }) => type === 'updated' && listener()),
+        queries.getQueryCache().subscribe(({ type }) => type === 'updated' && afterwards()),
       ];
       return () => stops.forEach((stop) => stop());
     },
