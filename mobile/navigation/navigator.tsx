@@ -6,9 +6,10 @@ import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
 
+import { Cover, PAGE_PRESENTATION } from './cover';
 import { forgetAddress, LINKING } from './linking';
-import { RestingTab } from './resting-tab';
 import type { PageParams, StackParams, TabParams } from './routes';
+import { Scene, TabScene } from './scene';
 import { PAGES, TABS } from './screens';
 import { TabBar } from './tab-bar';
 
@@ -18,14 +19,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 // `screens.ts` has checked each screen against its own params.
 type Load = () => ComponentType;
 
+const TAB_NAMES = Object.keys(TABS) as (keyof TabParams)[];
+
 function Tabs(): ReactNode {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      screenLayout={({ route, children }) => <RestingTab routeKey={route.key}>{children}</RestingTab>}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => (
+        <TabScene turn={TAB_NAMES.indexOf(route.name)}>{children}</TabScene>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {(Object.keys(TABS) as (keyof TabParams)[]).map((name) => (
+      {TAB_NAMES.map((name) => (
         <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />
       ))}
     </Tab.Navigator>
@@ -46,8 +51,11 @@ export function Navigator(): ReactNode {
       linking={LINKING}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: PAGE_PRESENTATION }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => <Cover>{children}</Cover>} />
         {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
           <Stack.Screen key={name} name={name} getComponent={PAGES[name].load as Load} />
         ))}

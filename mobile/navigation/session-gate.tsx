@@ -5,7 +5,7 @@ import { Button, Notice, QueryState } from '@/components';
 import { DialogProvider } from '@/components/dialog';
 import { useSession, useSessionState } from '@/features/session/context';
 import { AccountProvider } from '@/features/session/providers';
-import { useSettingsQuery } from '@/features/settings/hooks';
+import { SettingsContext, useSettingsQuery } from '@/features/settings/hooks';
 import { useOfflineReads } from '@/features/time/hooks';
 import { useT } from '@/i18n';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
@@ -29,11 +29,13 @@ function SignedIn(): ReactNode {
     );
   }
   return (
-    // An open question goes when the session does, so the next person never sees it.
-    <DialogProvider>
-      <OfflineReads />
-      <Navigator />
-    </DialogProvider>
+    <SettingsContext value={settings.data}>
+      {/* An open question goes when the session does, so the next person never sees it. */}
+      <DialogProvider>
+        <OfflineReads />
+        <Navigator />
+      </DialogProvider>
+    </SettingsContext>
   );
 }
 

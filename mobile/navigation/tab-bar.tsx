@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Tappable, Text, useBottomBarLayout, type IconName } from '@/components';
+import { RecordsProvider } from '@/features/session/records';
 import { useT } from '@/i18n';
 import { UnsentBanner } from '@/screens/unsent/unsent-banner';
 import { hapticTick } from '@/services/haptics';
@@ -18,8 +19,40 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Profile: 'user',
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface ButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  selected: boolean;
+}
+
+const TabButton = memo(function TabButton({ route, selected, navigation }: ButtonProps): ReactNode {
   const t = useT();
+  const styles = useStyles();
+  const name = route.name as keyof TabParams;
+  const color = selected ? 'primary' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(`common.tabs.${name}`)}
+      onPress={() => {
+        hapticTick();
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (!selected) navigation.navigate(name, route.params);
+      }}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon name={TAB_ICONS[name]} color={color} />
+      </View>
+      <Text variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Tappable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View
@@ -27,41 +60,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       onLayout={useBottomBarLayout()}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
+      <RecordsProvider inSight>
+        <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
+      </RecordsProvider>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          const selected = index === state.index;
-          const color = selected ? 'primary' : 'muted';
-          return (
-            <Tappable
-              key={route.key}
-              role="tab"
-              aria-selected={selected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={t(`common.tabs.${name}`)}
-              onPress={() => {
-                hapticTick();
-                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                if (!selected) navigation.navigate(name, route.params);
-              }}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, selected && styles.selected]}>
-                <Icon name={TAB_ICONS[name]} color={color} />
-              </View>
-              <Text
-                variant="badge"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton key={route.key} {...{ route, navigation }} selected={index === state.index} />
+        ))}
       </View>
     </View>
   );

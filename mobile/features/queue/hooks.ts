@@ -1,12 +1,10 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useContext, useMemo, useSyncExternalStore } from 'react';
 
 import { useAccount } from '../session/context';
+import { QueueItemsContext } from '../session/records';
 import type { QueueItem } from './item';
 
-export function useQueueItems(): readonly QueueItem[] {
-  const { items } = useAccount().queue;
-  return useSyncExternalStore(items.subscribe, items.get);
-}
+export const useQueueItems = (): readonly QueueItem[] => useContext(QueueItemsContext);
 
 /** The items that the banner counts and the unsent list shows. */
 export function useUnsentItems(): QueueItem[] {

@@ -17,7 +17,7 @@ import {
   type PeriodDetail,
   type TimePeriod,
 } from '@timecard/domain';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useContext, useMemo } from 'react';
 
 import type { Loadable } from '@/components/states';
 import { useNow } from '@/hooks/use-now';
@@ -25,16 +25,14 @@ import { useNow } from '@/hooks/use-now';
 import { absencesQuery } from '../absence/absence-cache';
 import type { Shown } from '../queue/item';
 import { useAccount } from '../session/context';
+import { TimeBookContext } from '../session/records';
 import { useCalendar, useSettings } from '../settings/hooks';
 import { getEntryHistory, getPeriods } from './calls';
 import { duePeriodsQuery, PERIOD_LIST, periodQuery } from './period-cache';
 import { ENTRY_HISTORY } from './queued';
 import type { TimeBook } from './time-book';
 
-export function useTimeBook(): TimeBook {
-  const { timeBook } = useAccount();
-  return useSyncExternalStore(timeBook.subscribe, timeBook.get);
-}
+export const useTimeBook = (): TimeBook => useContext(TimeBookContext)!;
 
 export function useDayContext(): DayContext {
   const [calendar, plan, now] = [useCalendar(), useSettings(), useNow()];

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Profile } from '@timecard/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ListRow, RowGroup, Section, Text, type IconName } from '@/components';
 import { useT } from '@/i18n';
@@ -21,7 +21,8 @@ const PAGES = {
 
 const namesOf = (people: { name: string }[]): string => people.map(({ name }) => name).join(', ');
 
-export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
+/** Its screen is drawn again each time it comes into view or leaves it. */
+export const ProfileMenu = memo(function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const t = useT();
   const navigation = useNavigation<Navigation>();
   const { employee, contact, address, salary, union, children, nextOfKin } = profile;
@@ -76,4 +77,4 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
       </Section>
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@timecard/domain';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Tappable, Text } from '@/components';
 import { RADIUS, SPACE, themedStyles, useTheme } from '@/theme';
@@ -91,8 +91,14 @@ export const DayCard = memo(
   (a, b) => a.day.label === b.day.label && a.day.tone === b.day.tone && a.onOpen === b.onOpen,
 );
 
+// A browser skips the layout and painting of cards that are far from the screen.
+const DRAWN_WHEN_NEAR = Platform.select<object>({
+  web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 52px' },
+});
+
 const useStyles = themedStyles((colors) => ({
   card: {
+    ...DRAWN_WHEN_NEAR,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -10,6 +10,11 @@ export { startApi } from './session';
 /** Lets fake time run, with all that it sets off. */
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Waits until the tabs that are out of sight have been drawn, with their records. It takes two seconds. */
+export async function letTabsBeDrawn() {
+  for (let step = 0; step < 4; step++) await pass(500);
+}
+
 /** Jumps to a later time, as when the phone has lain in a pocket. */
 export async function jumpTo(time) {
   jest.setSystemTime(new Date(time).getTime() - 60_000);

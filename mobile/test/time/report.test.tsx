@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as text from '@/components/text';
 
-import { goOffline, jumpTo, pass, restartApp } from '../support/app';
+import { goOffline, jumpTo, letTabsBeDrawn, pass, restartApp } from '../support/app';
 import { press } from '../support/fields';
 import { addShift, apiWith, at, card, openDay, openTimeTab, sees, WEEKDAYS } from './support';
 
@@ -105,7 +105,7 @@ test('the periods reach from the start of the employment to the current one', as
 test('a running shift redraws nothing on the tab each second, and no day card each minute', async () => {
   apiWith(FRIDAY_EVENING, [['09-01 08:00', '09-01 16:30'], ['09-04 17:00']]);
   await openTimeTab();
-  await pass(2000);
+  await letTabsBeDrawn();
   const drawn = () => text.Text.mock.calls.map(([props]) => props).filter(({ role }) => role !== 'timer');
   text.Text.mockClear();
   for (let second = 0; second < 5; second++) await pass(1000);
