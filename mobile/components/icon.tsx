@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useTheme, type Tone } from '@/theme';
 
@@ -18,11 +18,7 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: IconProps): ReactNode {
   const { colors } = useTheme();
   const Glyph = glyphs[name];
-  return (
-    <View aria-hidden>
-      <Glyph width={size} height={size} fill={inkOf(colors, color)} />
-    </View>
-  );
+  return <Glyph aria-hidden width={size} height={size} fill={inkOf(colors, color)} style={styles.glyph} />;
 });
 
 interface BadgeProps {
@@ -52,3 +48,5 @@ export function IconBadge({ name, tone = 'primary', size = 40, round, solid }: B
     </View>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

@@ -1,5 +1,6 @@
 import type { Language } from '@timecard/domain';
 import { createInstance, type TFunction } from 'i18next';
+import { createContext, createElement, useContext, useMemo, type ReactNode } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
 import * as en from './locales/en';
@@ -30,6 +31,18 @@ export const currentLanguage = (): Language => i18n.language as Language;
 
 export const setLanguage = (language: Language): void => void i18n.changeLanguage(language);
 
-export const useT = (): Translate => useTranslation(undefined, { i18n }).t;
+const WordsContext = createContext<{ t: Translate; language: Language }>({ t: i18n.t, language: 'en' });
 
-export const useLanguage = (): Language => useTranslation(undefined, { i18n }).i18n.language as Language;
+/** Follows the language once for the whole app: `useTranslation` is too costly to call in every row. */
+export function WordsProvider({ children }: { children: ReactNode }): ReactNode {
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation(undefined, { i18n });
+  const value = useMemo(() => ({ t, language: language as Language }), [t, language]);
+  return createElement(WordsContext, { value }, children);
+}
+
+export const useT = (): Translate => useContext(WordsContext).t;
+
+export const useLanguage = (): Language => useContext(WordsContext).language;

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { setLanguage } from '@/i18n';
+import { setLanguage, WordsProvider } from '@/i18n';
 import { setHostAppearance } from '@/services/host-appearance';
 import type { KeyValueStore } from '@/services/key-value-store';
 import { phoneLanguage } from '@/services/phone-language';
@@ -53,7 +53,9 @@ export function AppearanceProvider({
 
   return (
     <AppearanceContext value={stored}>
-      <ThemeProvider choice={theme}>{children}</ThemeProvider>
+      <ThemeProvider choice={theme}>
+        <WordsProvider>{children}</WordsProvider>
+      </ThemeProvider>
     </AppearanceContext>
   );
 }
