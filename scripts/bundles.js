@@ -34,9 +34,20 @@ function buildIfStale(name, sources, build) {
 // Standard output is left to `npm pack`, whose callers read the tarball's name there.
 const TO_STDERR = ['ignore', 2, 2];
 
-export function exportApp(...args) {
+function exportApp(...args) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   run('npx', ['expo', 'export', ...args], { cwd: join(ROOT, 'mobile'), env, stdio: TO_STDERR });
+}
+
+/** Exports the iOS and Android bundles, and returns their folder. */
+export function exportPhones() {
+  announce('Exporting the iOS and Android bundles');
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  // With source maps, the debug tables move out of the bytecode, as they do in a release build.
+  const options = ['--source-maps', '--output-dir', '../dist/phones', ...bytecode];
+  exportApp('--platform', 'ios', '--platform', 'android', ...options);
+  return join(ROOT, 'dist/phones');
 }
 
 function precompress(folder) {

@@ -12,7 +12,7 @@ export function apiClient(url, newToken) {
       body: isJson ? JSON.stringify(body) : body,
     });
   };
-  const caller = (method) => async (path, body) => {
+  const caller = (method) => async (path, body?) => {
     let reply = await send(method, path, body);
     if (reply.status === 401) {
       token = undefined;
@@ -50,14 +50,14 @@ export async function accessTokenOf(url, { email, password }) {
   const cookies = new Map();
   let address = new URL(`${config.authorizationEndpoint}?${query}`);
   while (address.protocol === 'http:') {
-    const options = { redirect: 'manual', headers: { Cookie: [...cookies.values()].join('; ') } };
+    const options = { redirect: 'manual' as const, headers: { Cookie: [...cookies.values()].join('; ') } };
     let reply = await fetch(address, options);
     if (reply.status === 200) reply = await postForm(address, { email, password }, options);
     if (!reply.headers.has('location')) throw new Error(`${email} could not sign in: ${reply.status}`);
-    for (const [cookie] of reply.headers.getSetCookie().map((line) => line.split(';'))) {
+    for (const [cookie = ''] of reply.headers.getSetCookie().map((line) => line.split(';'))) {
       cookies.set(cookie.split('=')[0], cookie);
     }
-    address = new URL(reply.headers.get('location'), address);
+    address = new URL(reply.headers.get('location')!, address);
   }
 
   const code = address.searchParams.get('code');

@@ -4,6 +4,13 @@ import { accessTokenOf, apiClient, postForm } from './api';
 
 const PASSWORD = 'lingon och potatis';
 
+/** Invites someone and follows their link. Returns what they sign in with. */
+export async function setPassword(hr, email) {
+  const { items } = await hr.post('/hr/invitations', { employees: [email] });
+  await postForm(items[0].link, { password: PASSWORD });
+  return { email, password: PASSWORD };
+}
+
 /** A company of its own for one test, made as an employer would make it. */
 export async function createCompany(server, periodLength) {
   const tag = randomUUID().slice(0, 8);
@@ -35,9 +42,7 @@ export async function createCompany(server, periodLength) {
       ...fields,
     };
     await hr.post('/hr/employees', { items: [record] });
-    const { items } = await hr.post('/hr/invitations', { employees: [record.workEmail] });
-    await postForm(items[0].link, { password: PASSWORD });
-    const credentials = { email: record.workEmail, password: PASSWORD };
+    const credentials = await setPassword(hr, record.workEmail);
     return { ...credentials, api: apiClient(server.url, () => accessTokenOf(server.url, credentials)) };
   }
 

@@ -25,14 +25,18 @@ function addressOf(child) {
  * The real server on a free loopback port, with storage of its own and a clock that can be set.
  * With `demoAt` it is the demo, whose sample data leads up to that time.
  */
-export async function startServer({ demoAt } = {}) {
+export async function startServer({ demoAt }: { demoAt?: string } = {}) {
   const webDir = process.env.TIMECARD_WEB_DIR ?? join(ROOT, 'dist/app');
   if (!existsSync(join(webDir, 'index.html')))
     throw new Error(`No web build in ${webDir}. Run "npm run build".`);
   const folder = mkdtempSync(join(tmpdir(), 'timecard-e2e-'));
   // No setting of the machine's may point a test at real data.
   const inherited = Object.entries(process.env).filter(([name]) => !/^(TIMECARD_|DATABASE_URL$)/.test(name));
-  const env = { ...Object.fromEntries(inherited), TIMECARD_DATA_DIR: folder, TIMECARD_WEB_DIR: webDir };
+  const env: NodeJS.ProcessEnv = {
+    ...Object.fromEntries(inherited),
+    TIMECARD_DATA_DIR: folder,
+    TIMECARD_WEB_DIR: webDir,
+  };
   // The demo makes a temporary folder of its own, which then goes with this one.
   const demoEnv = demoAt && {
     TMPDIR: folder,
