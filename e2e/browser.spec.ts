@@ -59,3 +59,20 @@ test('a switch and a choice of pills work from the keyboard', async ({ app, page
     await expect(control).toBeChecked();
   }
 });
+
+test('a toast stands clear of the main button', async ({ app, page }) => {
+  // Its timer is stopped, so that it is there to be measured however slow the machine is.
+  await page.addInitScript(() => {
+    const start = setTimeout;
+    globalThis.setTimeout = (run, ms, ...rest) => (ms === 4000 ? 0 : start(run, ms, ...rest));
+  });
+  await app.signIn();
+  await app.tap('Start shift');
+  await app.openTab('Time');
+  const gap = async () => {
+    const toast = await app.text('You clocked in').boundingBox();
+    const button = await app.button('Mark report complete').boundingBox();
+    return button.y - (toast.y + toast.height);
+  };
+  await expect.poll(gap).toBeGreaterThan(16);
+});

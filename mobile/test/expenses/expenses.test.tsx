@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories can't use imports */
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { goOffline, goOnline, openApp, pass, restartApp, startApi } from '../support/app';
 import { choose, press, type } from '../support/fields';
@@ -186,6 +187,41 @@ test("a draft in the employer's own category is shown as typed, and can be delet
   expect(api.me.expenses).toEqual([]);
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   expect(screen.getByText('No expenses or trips yet')).toBeOnTheScreen();
+});
+
+test("coming back to the tab shows HR's decision", async () => {
+  const api = startApi();
+  const { id } = api.seed('POST /expenses', LUNCH);
+  api.seed(`POST /expenses/${id}/submit`);
+  await openApp();
+  await openList();
+  await press('Home', 'tab');
+  api.seed(`HR /expenses/${id}/returned`, { note: 'Who was there?' });
+  await pass(60_000);
+  await openList();
+  expect(screen.getByText('Returned')).toBeOnTheScreen();
+});
+
+test('the swipe that goes back is off while a photo is cropped', async () => {
+  const canSwipe = () => !screen.UNSAFE_queryAllByProps({ gestureEnabled: false }).length;
+  startApi();
+  await openApp();
+  await scan();
+  expect(canSwipe()).toBe(false);
+  await press('Use photo');
+  // Android has no such swipe.
+  expect(canSwipe()).toBe(Platform.OS === 'ios');
+});
+
+test('a long receipt is shown in its own proportions', async () => {
+  startApi();
+  await openApp();
+  await scan();
+  await press('Use photo');
+  await press('View receipt');
+  const image = () => screen.getAllByLabelText('Receipt').at(-1);
+  fireEvent(image(), 'load', { nativeEvent: { source: { width: 400, height: 1600 } } });
+  expect(image()).toHaveStyle({ aspectRatio: 0.25 });
 });
 
 test('Back steps out of the scanner, and keeps what was typed', async () => {
