@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 
-import { TYPE, useTheme, type Colors, type Tone } from '@/theme';
+import { themedStyles, TYPE, type Colors, type Tone } from '@/theme';
 
-export type Ink = Tone | 'text' | 'secondary' | 'muted' | 'onInk' | 'onHeader' | 'onHeaderMuted';
+const PLAIN_INKS = ['text', 'secondary', 'muted', 'onInk', 'onHeader', 'onHeaderMuted'] as const;
+
+export type Ink = Tone | (typeof PLAIN_INKS)[number];
 
 export const inkOf = (colors: Colors, ink: Ink): string =>
   ink in colors.tones ? colors.tones[ink as Tone].ink : colors[ink as Exclude<Ink, Tone>];
@@ -20,24 +22,22 @@ interface Props extends TextProps {
 
 export const Text = memo(function Text(props: Props): ReactNode {
   const { variant = 'body', color = 'text', centered, numeric, level, style, ...rest } = props;
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <PlainText
       // The largest type needs less help, and a sum in it has to fit on a line.
       maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        variants[variant],
-        { color: inkOf(colors, color) },
-        centered && styles.centered,
-        numeric && styles.numeric,
-        style,
-      ]}
+      style={[variants[variant], inks[color], centered && styles.centered, numeric && styles.numeric, style]}
     />
   );
 });
 
+const useInks = themedStyles((colors) => {
+  const inks = [...PLAIN_INKS, ...(Object.keys(colors.tones) as Tone[])];
+  return Object.fromEntries(inks.map((ink) => [ink, { color: inkOf(colors, ink) }]));
+});
 const variants = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

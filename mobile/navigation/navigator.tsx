@@ -12,6 +12,7 @@ import type { PageParams, StackParams, TabParams } from './routes';
 import { Scene, TabScene } from './scene';
 import { PAGES, TABS } from './screens';
 import { TabBar } from './tab-bar';
+import { useLoadAhead } from './use-load-ahead';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -41,6 +42,7 @@ export function Navigator(): ReactNode {
   const t = useT();
   const { scheme, colors } = useTheme();
   useEffect(() => forgetAddress, []);
+  useLoadAhead();
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };

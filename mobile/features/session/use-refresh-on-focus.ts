@@ -3,13 +3,23 @@ import { useCallback } from 'react';
 
 import { useAccount } from './context';
 
-/** A tab stays mounted, and whoever comes back to one is often looking for HR's decision. */
-export function useRefreshOnFocus(queryName: string): void {
+// Long enough for the screen to be painted first.
+const AFTER_PAINT_MS = 100;
+
+/**
+ * A tab stays mounted, and whoever comes back to one is often looking for HR's decision.
+ * A list is read again if it is stale, and the one record named by `id` always.
+ */
+export function useRefreshOnFocus(queryName: string, id?: string): void {
   const { queries } = useAccount();
   useFocusEffect(
-    useCallback(
-      () => void queries.refetchQueries({ queryKey: [queryName], stale: true }, { cancelRefetch: false }),
-      [queries, queryName],
-    ),
+    useCallback(() => {
+      const filter = id ? { queryKey: [queryName, id] } : { queryKey: [queryName], stale: true };
+      const timer = setTimeout(
+        () => void queries.refetchQueries(filter, { cancelRefetch: false }),
+        AFTER_PAINT_MS,
+      );
+      return () => clearTimeout(timer);
+    }, [queries, queryName, id]),
   );
 }

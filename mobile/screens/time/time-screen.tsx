@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { isLockedStatus, isWithin, periodOf, type CalendarDate } from '@timecard/domain';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryState, Screen, useReveal } from '@/components';
 import { useAccount } from '@/features/session/context';
+import { useRefreshOnFocus } from '@/features/session/use-refresh-on-focus';
 import { useSettings } from '@/features/settings/hooks';
 import { useReport, useToday } from '@/features/time/hooks';
 import { PERIOD } from '@/features/time/period-cache';
@@ -38,16 +38,6 @@ function FromTheTop({ subject, children }: { subject: string; children: ReactNod
   );
 }
 
-/** HR may have approved or reopened the period while another screen was in front. */
-function useRefreshOnFocus(periodId: CalendarDate): void {
-  const { queries } = useAccount();
-  useFocusEffect(
-    useCallback(() => {
-      void queries.refetchQueries({ queryKey: [PERIOD, periodId] }, { cancelRefetch: false });
-    }, [queries, periodId]),
-  );
-}
-
 export function TimeScreen({ navigation, route }: RouteProps<'Time'>): ReactNode {
   const t = useT();
   const { queries } = useAccount();
@@ -58,7 +48,7 @@ export function TimeScreen({ navigation, route }: RouteProps<'Time'>): ReactNode
   const report = query.data;
   const locked = report !== undefined && isLockedStatus(report.status);
   const [isListOpen, setListOpen] = useState(false);
-  useRefreshOnFocus(start);
+  useRefreshOnFocus(PERIOD, start);
 
   const show = (periodId?: CalendarDate): void => {
     setListOpen(false);

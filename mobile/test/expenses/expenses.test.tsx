@@ -199,6 +199,7 @@ test("coming back to the tab shows HR's decision", async () => {
   api.seed(`HR /expenses/${id}/returned`, { note: 'Who was there?' });
   await pass(60_000);
   await openList();
+  await pass(200);
   expect(screen.getByText('Returned')).toBeOnTheScreen();
 });
 
