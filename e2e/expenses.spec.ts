@@ -35,8 +35,11 @@ async function redShareAt(bytes, left, top) {
 }
 
 async function choosePhoto(page, app, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Choose a photo')]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  const chooser = page.waitForEvent('filechooser');
+  // The button moves when the browser has refused the camera.
+  await expect(app.text('The app has no access to the camera')).toBeVisible();
+  await app.tap('Choose a photo');
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function openScanner(app) {
