@@ -44,7 +44,10 @@ export function Tappable({ style, ...props }: TappableProps): ReactNode {
   );
 }
 
+// Or a browser would put a caret in the label, and search the next screen for a new place for it.
+const UNSELECTABLE = Platform.select<object>({ web: { userSelect: 'none' } });
+
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  target: { ...UNSELECTABLE, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   pressed: { opacity: 0.65 },
 });

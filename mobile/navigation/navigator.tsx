@@ -6,12 +6,11 @@ import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
 
-import { Cover, PAGE_PRESENTATION } from './cover';
+import { STACK_LAYOUT, TAB_LAYOUT } from './layouts';
 import { forgetAddress, LINKING } from './linking';
 import type { PageParams, StackParams, TabParams } from './routes';
 import { Scene, TabScene } from './scene';
 import { PAGES, TABS } from './screens';
-import { TabBar } from './tab-bar';
 import { useLoadAhead } from './use-load-ahead';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -29,7 +28,7 @@ function Tabs(): ReactNode {
       screenLayout={({ route, children }) => (
         <TabScene turn={TAB_NAMES.indexOf(route.name)}>{children}</TabScene>
       )}
-      tabBar={(props) => <TabBar {...props} />}
+      {...TAB_LAYOUT}
     >
       {TAB_NAMES.map((name) => (
         <Tab.Screen key={name} name={name} getComponent={TABS[name].load as Load} />
@@ -54,10 +53,11 @@ export function Navigator(): ReactNode {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: PAGE_PRESENTATION }}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <Scene>{children}</Scene>}
+        {...STACK_LAYOUT}
       >
-        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => <Cover>{children}</Cover>} />
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
         {(Object.keys(PAGES) as (keyof PageParams)[]).map((name) => (
           <Stack.Screen key={name} name={name} getComponent={PAGES[name].load as Load} />
         ))}

@@ -3,16 +3,9 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 import { RecordsProvider } from '@/features/session/records';
 
-import { Cover } from './cover';
-
 /** Around every screen. One that is out of sight never holds up the one in front. */
 export function Scene({ children }: { children: ReactNode }): ReactNode {
-  const inSight = useIsFocused();
-  return (
-    <Cover>
-      <RecordsProvider inSight={inSight}>{children}</RecordsProvider>
-    </Cover>
-  );
+  return <RecordsProvider inSight={useIsFocused()}>{children}</RecordsProvider>;
 }
 
 // Home and its first reads go first, and the other tabs follow one by one.

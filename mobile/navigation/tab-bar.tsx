@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Tappable, Text, useBottomBarLayout, type IconName } from '@/components';
 import { RecordsProvider } from '@/features/session/records';
@@ -52,7 +53,16 @@ const TabButton = memo(function TabButton({ route, selected, navigation }: Butto
   );
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+const Unsent = memo(function Unsent({ navigation }: Pick<BottomTabBarProps, 'navigation'>): ReactNode {
+  return (
+    <RecordsProvider inSight>
+      <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
+    </RecordsProvider>
+  );
+});
+
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View
@@ -60,9 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       onLayout={useBottomBarLayout()}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <RecordsProvider inSight>
-        <UnsentBanner onPress={() => navigation.navigate('Unsent')} />
-      </RecordsProvider>
+      <Unsent navigation={navigation} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabButton key={route.key} {...{ route, navigation }} selected={index === state.index} />
