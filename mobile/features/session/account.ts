@@ -103,7 +103,8 @@ export async function openAccount(
   const senders = { time: new LaneSender('time', setup), money: new LaneSender('money', setup) };
   const lanes = Object.values(senders);
   const sendNow = async (): Promise<void> => void (await Promise.all(lanes.map((lane) => lane.flush())));
-  const stopSending = queue.items.subscribe(() => void sendNow());
+  // In a task of its own, so that the screen confirms a tap before its request is put together.
+  const stopSending = queue.items.subscribe(() => void setTimeout(sendNow));
 
   return {
     employeeId,
