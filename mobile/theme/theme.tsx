@@ -32,14 +32,15 @@ export function ThemeProvider({ choice, children }: { choice: ThemeChoice; child
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
-/** Makes a hook for a style sheet, which is built once for each theme. */
+/** Makes a hook for a style sheet, which is built for both themes at once so that no tap waits for it. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): () => Sheet {
-  const sheets: Partial<Record<Theme['scheme'], Sheet>> = {};
-  const sheetFor = ({ scheme, colors }: Theme): Sheet =>
-    (sheets[scheme] ??= StyleSheet.create(build(colors)));
+  const sheets = {
+    light: StyleSheet.create(build(LIGHT_COLORS)),
+    dark: StyleSheet.create(build(DARK_COLORS)),
+  };
   return function useStyles() {
-    return sheetFor(useTheme());
+    return sheets[useTheme().scheme];
   };
 }

@@ -1,6 +1,7 @@
 import {
   createContext,
   startTransition,
+  useContext,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -15,6 +16,8 @@ import { useAccount } from './context';
 
 export const QueueItemsContext = createContext<readonly QueueItem[]>([]);
 export const TimeBookContext = createContext<TimeBook | null>(null);
+
+const CoverContext = createContext<(isCovered: boolean) => void>(() => undefined);
 
 const QUIET_MS = 250;
 
@@ -34,11 +37,24 @@ function useFollowing<Value>(source: Pick<Observable<Value>, 'get' | 'subscribe'
 /** Gives a screen the queue and the time book. */
 export function RecordsProvider({ inSight, children }: { inSight: boolean; children: ReactNode }): ReactNode {
   const { queue, timeBook } = useAccount();
-  const items = useFollowing(queue.items, inSight);
-  const book = useFollowing(timeBook, inSight);
+  const [isCovered, setCovered] = useState(false);
+  const items = useFollowing(queue.items, inSight && !isCovered);
+  const book = useFollowing(timeBook, inSight && !isCovered);
   return (
-    <QueueItemsContext value={items}>
-      <TimeBookContext value={book}>{children}</TimeBookContext>
-    </QueueItemsContext>
+    <CoverContext value={setCovered}>
+      <QueueItemsContext value={items}>
+        <TimeBookContext value={book}>{children}</TimeBookContext>
+      </QueueItemsContext>
+    </CoverContext>
   );
+}
+
+/** For a sheet that changes records: it follows them at once, and the screen behind it afterwards. */
+export function RecordsInFront({ children }: { children: ReactNode }): ReactNode {
+  const setCovered = useContext(CoverContext);
+  useEffect(() => {
+    startTransition(() => setCovered(true));
+    return () => setCovered(false);
+  }, [setCovered]);
+  return <RecordsProvider inSight>{children}</RecordsProvider>;
 }

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import type { QueryFilters } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useAccount } from './context';
@@ -14,7 +15,11 @@ export function useRefreshOnFocus(queryName: string, id?: string): void {
   const { queries } = useAccount();
   useFocusEffect(
     useCallback(() => {
-      const filter = id ? { queryKey: [queryName, id] } : { queryKey: [queryName], stale: true };
+      const focusedAt = Date.now();
+      const filter: QueryFilters = {
+        ...(id ? { queryKey: [queryName, id] } : { queryKey: [queryName], stale: true }),
+        predicate: ({ state }) => state.dataUpdatedAt <= focusedAt,
+      };
       const timer = setTimeout(
         () => void queries.refetchQueries(filter, { cancelRefetch: false }),
         AFTER_PAINT_MS,

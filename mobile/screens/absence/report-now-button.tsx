@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '@/components';
 import { useT } from '@/i18n';
@@ -10,7 +10,7 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'variant' | 'size'> 
   hidden?: boolean;
 }
 
-export function ReportNowButton({ hidden, ...look }: Props): ReactNode {
+export const ReportNowButton = memo(function ReportNowButton({ hidden, ...look }: Props): ReactNode {
   const t = useT();
   const [open, setOpen] = useState(false);
   return (
@@ -21,4 +21,4 @@ export function ReportNowButton({ hidden, ...look }: Props): ReactNode {
       {open && <ReportNowSheet onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

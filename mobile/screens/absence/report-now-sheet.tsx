@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Sheet, useOneAtATime } from '@/components';
 import { changeAbsence } from '@/features/absence/absence-actions';
 import { useOpenAbsence, useStandingAbsence } from '@/features/absence/standing';
 import { useAccount } from '@/features/session/context';
+import { RecordsInFront } from '@/features/session/records';
 import { useT } from '@/i18n';
 
 import { LastDaySheet } from './last-day-sheet';
@@ -13,8 +14,11 @@ import { ReportReceipt } from './report-receipt';
 
 type Step = 'reason' | 'receipt' | 'changeReason' | 'lastDay';
 
-/** Reports an absence from now. Only one can be open, so an earlier one is shown or ended first. */
-export function ReportNowSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface Props {
+  onClose: () => void;
+}
+
+function Steps({ onClose }: Props): ReactNode {
   const t = useT();
   const account = useAccount();
   const run = useOneAtATime();
@@ -23,7 +27,8 @@ export function ReportNowSheet({ onClose }: { onClose: () => void }): ReactNode 
   const [reportedId, setReportedId] = useState<string>();
   const absence = useStandingAbsence(reportedId ?? earlier?.id);
 
-  if (step === 'reason' || !absence) {
+  // The report reaches the records just before it ends this step, which need not be redrawn for that.
+  const reasonSheet = useMemo(() => {
     const onReported = (id: string): void => {
       setReportedId(id);
       setStep('receipt');
@@ -33,7 +38,8 @@ export function ReportNowSheet({ onClose }: { onClose: () => void }): ReactNode 
         <ReasonStep onReported={onReported} onClose={onClose} />
       </Sheet>
     );
-  }
+  }, [onClose, t]);
+  if (step === 'reason' || !absence) return reasonSheet;
 
   if (step === 'lastDay')
     return <LastDaySheet absence={absence} onClose={onClose} onNext={() => setStep('reason')} />;
@@ -61,5 +67,14 @@ export function ReportNowSheet({ onClose }: { onClose: () => void }): ReactNode 
         }
       />
     </Sheet>
+  );
+}
+
+/** Reports an absence from now. Only one can be open, so an earlier one is shown or ended first. */
+export function ReportNowSheet(props: Props): ReactNode {
+  return (
+    <RecordsInFront>
+      <Steps {...props} />
+    </RecordsInFront>
   );
 }

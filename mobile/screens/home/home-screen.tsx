@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components';
 import { useAccount, usePerson } from '@/features/session/context';
+import { RecordsProvider } from '@/features/session/records';
 import { useToday } from '@/features/time/hooks';
 import { useLanguage, useT } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -35,7 +36,10 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       <WrongClockNotice />
       <LocationDenied />
       <LocationQuestion />
-      <TodoList />
+      {/* Clocking changes no to-do, so it need not wait for them. */}
+      <RecordsProvider inSight={false}>
+        <TodoList />
+      </RecordsProvider>
       <ShortcutGrid />
     </Screen>
   );

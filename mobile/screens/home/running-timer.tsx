@@ -13,7 +13,7 @@ const stopwatchText = (seconds: number): string =>
 /** The only thing in the app that is redrawn every second. */
 export function RunningTimer({ since }: { since: Instant }): ReactNode {
   const t = useT();
-  const now = useNow(SECOND_MS);
+  const now = useNow('second');
   const seconds = Math.max(0, Math.ceil((Date.parse(now) - Date.parse(since)) / SECOND_MS));
   return (
     <Text

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Profile } from '@timecard/domain';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ListRow, RowGroup, Section, Text, type IconName } from '@/components';
 import { useT } from '@/i18n';
@@ -21,8 +21,7 @@ const PAGES = {
 
 const namesOf = (people: { name: string }[]): string => people.map(({ name }) => name).join(', ');
 
-/** Its screen is drawn again each time it comes into view or leaves it. */
-export const ProfileMenu = memo(function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
+export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const t = useT();
   const navigation = useNavigation<Navigation>();
   const { employee, contact, address, salary, union, children, nextOfKin } = profile;
@@ -77,4 +76,4 @@ export const ProfileMenu = memo(function ProfileMenu({ profile }: { profile: Pro
       </Section>
     </>
   );
-});
+}

@@ -61,8 +61,9 @@ function DayBody({ report, date }: { report: Report; date: CalendarDate }): Reac
   const entries = report.entries.filter((entry) => entry.date === date);
   const locked = isLockedStatus(report.status);
   const isOngoing = entries.some(({ outAt }) => outAt === null);
+  const [dayStart, dayEnd] = [calendar.startOfDay(date), calendar.endOfDay(date)];
   const carried = counted.entries.find(
-    (entry) => entry.date < date && entry.outAt !== null && calendar.lastDayBefore(entry.outAt) === date,
+    ({ inAt, outAt }) => inAt < dayStart && outAt !== null && dayStart < outAt && outAt <= dayEnd,
   );
   // An empty day and a shift of over a day have fuller words of their own.
   const saidElsewhere = [

@@ -71,6 +71,9 @@ test('a slow answer is not taken for a yes', async () => {
   await reportNow('Sick');
   expect([shows(NOT_YET), shows(TOLD)]).toEqual([true, false]);
   await pass(3000);
+  expect(shows(TOLD)).toBe(true);
+  // Home lags while the sheet covers it, and must not once the sheet has gone.
+  await press('Done');
   expect([shows(NOT_YET), shows(TOLD)]).toEqual([false, true]);
 });
 

@@ -159,6 +159,7 @@ test.each(['approved', 'rejected', 'registered'])(
     await openApp();
     await press(new RegExp(`Absence ${status}`));
     expect([shows('Ask Kim about the keys.'), offers('Edit')]).toEqual([true, false]);
+    await pass(1000);
     await press('Back');
     expect(shows(`Absence ${status}`)).toBe(false);
     expect(api.me.absences).toMatchObject([{ decisionSeen: true }]);
