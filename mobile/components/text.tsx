@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 
-import { themedStyles, TYPE, type Colors, type Tone } from '@/theme';
+import { withJoints } from '@/i18n/word-joints';
+import { themedStyles, TYPE, useTheme, type Colors, type Tone } from '@/theme';
 
 const PLAIN_INKS = ['text', 'secondary', 'muted', 'onInk', 'onHeader', 'onHeaderMuted'] as const;
 
@@ -20,15 +21,23 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+const hyphenated = (children: ReactNode): TextProps => ({
+  // Without it, Android ignores soft hyphens.
+  android_hyphenationFrequency: 'normal',
+  children: typeof children === 'string' ? withJoints(children) : children,
+});
+
 export const Text = memo(function Text(props: Props): ReactNode {
   const { variant = 'body', color = 'text', centered, numeric, level, style, ...rest } = props;
   const inks = useInks();
+  const { cramped } = useTheme();
   return (
     <PlainText
       // The largest type needs less help, and a sum in it has to fit on a line.
       maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
+      {...(cramped && hyphenated(rest.children))}
       style={[variants[variant], inks[color], centered && styles.centered, numeric && styles.numeric, style]}
     />
   );
