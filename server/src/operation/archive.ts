@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
-import { sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 
 import { isPostgres, type Database } from '../db/database';
 
+// SQLite takes 32,766 values in a statement.
 const ROWS_AT_A_TIME = 500;
 const FILES_AT_A_TIME = 4;
 
@@ -43,6 +44,17 @@ async function withArchive(file: string, work: (archive: Sqlite.Database) => Pro
   await work(archive).finally(() => archive.close());
 }
 
+/** Takes the archive's indexes away, and gives what puts them back: one sort is faster than an insert for each row. */
+function dropIndexes(archive: Sqlite.Database): string {
+  const indexes = archive
+    .prepare<[], { name: string; sql: string }>(
+      "select name, sql from sqlite_schema where type = 'index' and sql is not null",
+    )
+    .all();
+  for (const { name } of indexes) archive.exec(`drop index "${name}"`);
+  return indexes.map((index) => index.sql).join(';');
+}
+
 const SQLITE_FORMS: Record<string, string> = { json: '::text', boolean: '::int' };
 
 const inSqliteForm = ({ name, type }: Column): RawBuilder<unknown> =>
@@ -57,6 +69,7 @@ export const copyFromPostgres = (db: Database, file: string): Promise<void> =>
       .execute(async (trx) => {
         // With a write-ahead log, one large transaction would be written twice.
         archive.exec('pragma journal_mode = delete; begin');
+        const indexes = dropIndexes(archive);
         for (const { name, columns, batchSize } of tablesOf(archive)) {
           const insert = archive.prepare(`insert into "${name}" values (${columns.map(() => '?').join()})`);
           await sql`declare source cursor for select ${sql.join(columns.map(inSqliteForm))} from ${sql.id(name)}`.execute(
@@ -69,22 +82,40 @@ export const copyFromPostgres = (db: Database, file: string): Promise<void> =>
           }
           await sql`close source`.execute(trx);
         }
-        archive.exec('commit');
+        archive.exec(`${indexes}; commit`);
       }),
   );
+
+type Insert = (into: string, columns: Column[], rows: unknown[][]) => CompiledQuery;
+
+const POSTGRES_FORMS: Record<string, string> = { blob: 'bytea', integer: 'bigint' };
+
+/** A list for each column, so that the statement stays prepared. */
+const postgresInsert: Insert = (into, columns, rows) => {
+  const lists = columns.map(({ type }, index) => `$${index + 1}::${POSTGRES_FORMS[type] ?? type}[]`);
+  return CompiledQuery.raw(
+    `${into} overriding system value select * from unnest(${lists.join()})`,
+    columns.map((_, index) => rows.map((row) => row[index])),
+  );
+};
+
+const sqliteInsert: Insert = (into, columns, rows) => {
+  const holes = `(${columns.map(() => '?').join()})`;
+  return CompiledQuery.raw(`${into} values ${rows.map(() => holes).join()}`, rows.flat());
+};
 
 async function fillTable(
   trx: Database,
   archive: Sqlite.Database,
   { name, columns, batchSize }: Table,
 ): Promise<void> {
-  const into = sql`insert into ${sql.id(name)} (${sql.join(columns.map((column) => sql.id(column.name)))})`;
-  const keepingIds = sql.raw(isPostgres(trx) ? 'overriding system value' : '');
-  const batch: RawBuilder<unknown>[] = [];
+  const into = `insert into "${name}" (${columns.map((column) => `"${column.name}"`).join()})`;
+  const insertOf = isPostgres(trx) ? postgresInsert : sqliteInsert;
+  const batch: unknown[][] = [];
   const flush = async (): Promise<unknown> =>
-    batch.length > 0 && sql`${into} ${keepingIds} values ${sql.join(batch.splice(0))}`.execute(trx);
+    batch.length > 0 && trx.executeQuery(insertOf(into, columns, batch.splice(0)));
   for (const row of archive.prepare<[], unknown[]>(`select * from "${name}"`).raw().iterate()) {
-    if (batch.push(sql`(${sql.join(row)})`) === batchSize) await flush();
+    if (batch.push(row) === batchSize) await flush();
   }
   await flush();
 }

@@ -2,10 +2,12 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 
 import manifest from '../../../package.json' with { type: 'json' };
-import { restore } from '../../src/operation/backup';
+import { openDatabase, sqliteFileIn } from '../../src/db/storage';
+import { backUp, restore } from '../../src/operation/backup';
 import { listen } from '../support/accounts';
 import { answerTo, type Recording } from '../support/answers';
 import { browserOn } from '../support/browser';
@@ -44,3 +46,35 @@ test.each(RELEASES)(
     expect((await browser.visit(invitationLink)).status).toBe(200);
   },
 );
+
+function contentsOf(file) {
+  const sqlite = new Sqlite(file);
+  const schema = sqlite
+    .prepare("select type, name from sqlite_schema where name not like 'sqlite_%' order by name")
+    .all();
+  const tables = schema.filter(({ type, name }) => type === 'table' && name !== 'migrations');
+  const rows = tables.map(({ name }) => [
+    name,
+    sqlite
+      .prepare(`select * from "${name}"`)
+      .all()
+      .map((row) => JSON.stringify(row))
+      .sort(),
+  ]);
+  sqlite.close();
+  return { schema, ...Object.fromEntries(rows) };
+}
+
+test('every row and index comes back from a restore and a new backup', async () => {
+  const dataDir = temporaryFolder();
+  const [original, again] = [sqliteFileIn(dataDir), join(dataDir, 'again.sqlite')];
+  writeFileSync(original, unpacked(`${manifest.version}.sqlite.gz`));
+  await (await openDatabase({ dataDir })).destroy();
+  const { db } = await startServer();
+  await restore(db, original);
+  await backUp(db, again);
+
+  const contents = contentsOf(original);
+  expect(contents.files).not.toEqual([]);
+  expect(contentsOf(again)).toEqual(contents);
+});
