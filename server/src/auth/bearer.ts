@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { Instant } from '@timecard/domain';
 
@@ -8,7 +8,7 @@ import { lookup } from '../db/lookups';
 import type { Services } from '../services';
 
 /** Tokens and keys are long and random, so a fast hash keeps them safe at rest. */
-export const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('base64url');
+export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url');
 
 export interface SignedIn extends Account {
   /** When the password was last typed. */

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { instant, parse, PHONE_TIME_HEADER, text } from '@timecard/domain';
 import type { FastifyRequest } from 'fastify';
@@ -19,9 +19,7 @@ function fromHeaders({ headers, method, url }: Request, body: unknown): Omit<Aut
   });
   if (key === undefined) return { phoneTime };
   // A checked body has its fields in the schema's order, so equal bodies give equal text.
-  const fingerprint = createHash('sha256')
-    .update(JSON.stringify([method, url, body]))
-    .digest('base64url');
+  const fingerprint = hash('sha256', JSON.stringify([method, url, body]), 'base64url');
   return { phoneTime, idempotency: { key, fingerprint } };
 }
 
