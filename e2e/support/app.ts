@@ -17,11 +17,13 @@ export async function passSignInPage(page, open, { email, password }) {
 export async function expectAccessible(page) {
   // Evaluated rather than added as a script, which the page's content policy forbids.
   await page.evaluate(AXE);
-  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  const { violations, passes } = await page.evaluate(() => globalThis.axe.run());
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
   );
   expect(found).toEqual([]);
+  // axe gives no verdict on text whose background it cannot work out.
+  expect(passes.map(({ id }) => id)).toContain('color-contrast');
 }
 
 /** What a person does with the phone, beyond tapping. */

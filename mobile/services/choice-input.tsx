@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/theme';
+import { RADIUS, useTheme } from '@/theme';
 
 import type { PickerProps } from './picker-props';
 import { PickerTrigger } from './picker-trigger';
@@ -16,6 +16,7 @@ export interface Choice<Value extends string = string> {
 export function ChoiceInput({ options, ...props }: PickerProps & { options: readonly Choice[] }): ReactNode {
   const { label, value, onChange, disabled, children } = props;
   const [open, setOpen] = useState(false);
+  const [focused, setFocused] = useState(false);
   const { colors } = useTheme();
   const inline = Platform.OS === 'ios';
 
@@ -27,6 +28,8 @@ export function ChoiceInput({ options, ...props }: PickerProps & { options: read
       enabled={!disabled}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
       itemStyle={{ color: colors.text }}
       style={inline ? undefined : styles.cover}
     >
@@ -42,7 +45,7 @@ export function ChoiceInput({ options, ...props }: PickerProps & { options: read
       {open && picker}
     </>
   ) : (
-    <View>
+    <View style={focused && [styles.focused, { outlineColor: colors.tones.primary.ink }]}>
       <View aria-hidden>{children}</View>
       {picker}
     </View>
@@ -50,6 +53,13 @@ export function ChoiceInput({ options, ...props }: PickerProps & { options: read
 }
 
 const styles = StyleSheet.create({
+  // The unseen list's own focus ring is unseen too.
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, borderRadius: RADIUS.control },
   // Android's screen reader skips a view that is wholly transparent.
-  cover: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  cover: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });
