@@ -76,3 +76,15 @@ test('a toast stands clear of the main button', async ({ app, page }) => {
   };
   await expect.poll(gap).toBeGreaterThan(16);
 });
+
+test('a toast lies over the screen', async ({ app }) => {
+  await app.signIn();
+  await app.tap('Start shift');
+  const isOnTop = await app.text('You clocked in').evaluate((toast) => {
+    // Taps go through a toast, and so would this probe.
+    toast.style.setProperty('pointer-events', 'auto', 'important');
+    const { x, y } = toast.getBoundingClientRect();
+    return document.elementFromPoint(x + 2, y + 2) === toast;
+  });
+  expect(isOnTop).toBe(true);
+});

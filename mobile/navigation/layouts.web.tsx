@@ -4,7 +4,7 @@ import { TabBar } from './tab-bar';
 
 // The navigators' own views hide a screen in ways that make a browser style and lay out all of it again.
 
-const PILE: CSSProperties = { position: 'relative', flex: 1, minHeight: 0 };
+const PILE: CSSProperties = { position: 'relative', flex: 1, overflow: 'hidden', isolation: 'isolate' };
 const COVER: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column' };
 
 const LAY_OUT_AFTER_MS = 50;
