@@ -45,7 +45,8 @@ export function ChoiceInput({ options, ...props }: PickerProps & { options: read
       {open && picker}
     </>
   ) : (
-    <View style={focused && [styles.focused, { outlineColor: colors.tones.primary.ink }]}>
+    // Android would otherwise add this view only once it has an outline, and move the open list into it.
+    <View collapsable={false} style={focused && [styles.focused, { outlineColor: colors.tones.primary.ink }]}>
       <View aria-hidden>{children}</View>
       {picker}
     </View>
