@@ -60,7 +60,7 @@ test('a switch and a choice of pills work from the keyboard', async ({ app, page
   }
 });
 
-test('a toast stands clear of the main button', async ({ app, page }) => {
+test('a toast lies over the screen, clear of the main button', async ({ app, page }) => {
   // Its timer is stopped, so that it is there to be measured however slow the machine is.
   await page.addInitScript(() => {
     const start = setTimeout;
@@ -75,16 +75,12 @@ test('a toast stands clear of the main button', async ({ app, page }) => {
     return button.y - (toast.y + toast.height);
   };
   await expect.poll(gap).toBeGreaterThan(16);
-});
 
-test('a toast lies over the screen', async ({ app }) => {
-  await app.signIn();
-  await app.tap('Start shift');
-  const isOnTop = await app.text('You clocked in').evaluate((toast) => {
+  const isOnTop = (toast) => {
     // Taps go through a toast, and so would this probe.
     toast.style.setProperty('pointer-events', 'auto', 'important');
     const { x, y } = toast.getBoundingClientRect();
     return document.elementFromPoint(x + 2, y + 2) === toast;
-  });
-  expect(isOnTop).toBe(true);
+  };
+  await expect.poll(() => app.text('You clocked in').evaluate(isOnTop)).toBe(true);
 });
