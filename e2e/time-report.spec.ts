@@ -162,6 +162,29 @@ test('offline, two periods open, entries are added, edited and deleted, and comp
   await expect(app.text('Complete')).toBeVisible();
 });
 
+/** In points, of the chart's parts that have the colour of "Worked" in its legend. */
+function workedHeights(chart) {
+  const colorOf = (part) => getComputedStyle(part).backgroundColor;
+  const isTodaysDot = (part) => getComputedStyle(part).borderRadius !== '0px';
+  const swatch = chart.lastElementChild.firstElementChild.firstElementChild;
+  return [...chart.querySelectorAll('[inert] div')]
+    .filter((part) => colorOf(part) === colorOf(swatch) && !isTodaysDot(part))
+    .map((part) => part.offsetHeight);
+}
+
+test("the chart's bars show the time worked, and follow the period", async ({ app, page, employee, hr }) => {
+  await hr.put('/hr/schedules/2024-01-01', { minutes: [480, 480, 480, 480, 480, 0, 0] });
+  await addShift(employee, '2026-08-03T08:00:00+02:00', '2026-08-03T10:00:00+02:00');
+  await addShift(employee, '2026-09-10T08:00:00+02:00', '2026-09-10T12:00:00+02:00');
+  await addShift(employee, ...WORKDAY);
+  await app.signIn();
+  await app.openTab('Time');
+  const heights = () => page.getByRole('img', { name: /^Chart/ }).evaluate(workedHeights);
+  await expect.poll(heights).toEqual([32, 64]);
+  await app.tap('Previous period');
+  await expect.poll(heights).toEqual([16]);
+});
+
 for (const colorScheme of ['light', 'dark']) {
   test(`a full month is accessible in ${colorScheme}`, async ({ app, page, employee, hr }) => {
     await page.emulateMedia({ colorScheme });

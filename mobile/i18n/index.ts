@@ -1,5 +1,5 @@
 import type { Language } from '@timecard/domain';
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next';
 import { createContext, createElement, useContext, useMemo, type ReactNode } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
@@ -33,13 +33,20 @@ export const setLanguage = (language: Language): void => void i18n.changeLanguag
 
 const WordsContext = createContext<{ t: Translate; language: Language }>({ t: i18n.t, language: 'en' });
 
+/** i18next works every text out afresh, and a list asks for the same few in each row. */
+function remembering(t: Translate): Translate {
+  const texts: Partial<Record<ParseKeys, string>> = {};
+  return ((key: ParseKeys, values?: TOptions) =>
+    values ? t(key, values) : (texts[key] ??= t(key))) as Translate;
+}
+
 /** Follows the language once for the whole app: `useTranslation` is too costly to call in every row. */
 export function WordsProvider({ children }: { children: ReactNode }): ReactNode {
   const {
     t,
     i18n: { language },
   } = useTranslation(undefined, { i18n });
-  const value = useMemo(() => ({ t, language: language as Language }), [t, language]);
+  const value = useMemo(() => ({ t: remembering(t), language: language as Language }), [t, language]);
   return createElement(WordsContext, { value }, children);
 }
 

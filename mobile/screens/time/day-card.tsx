@@ -88,7 +88,11 @@ function DayCardView({ day, onOpen }: Props): ReactNode {
 /** The label says all that the card shows, so a card is drawn again only when its day changes. */
 export const DayCard = memo(
   DayCardView,
-  (a, b) => a.day.label === b.day.label && a.day.tone === b.day.tone && a.onOpen === b.onOpen,
+  (a, b) =>
+    a.day.date === b.day.date &&
+    a.day.label === b.day.label &&
+    a.day.tone === b.day.tone &&
+    a.onOpen === b.onOpen,
 );
 
 // A browser skips the layout and painting of cards that are far from the screen.

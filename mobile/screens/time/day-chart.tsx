@@ -64,23 +64,26 @@ function PlotView({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
     </View>
   );
 
+  const labelOf = ({ isToday, label }: Bar): ReactNode => (
+    <View style={[styles.label, { left: (step - LABEL_WIDTH) / 2 }]}>
+      {isToday && <View style={styles.today} />}
+      {label ? (
+        <Text variant="badge" color="muted" allowFontScaling={false} style={styles.light}>
+          {label}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   const data = bars.map((bar) => ({
     value: heightOf(bar),
-    labelComponent: () => (
-      <View style={[styles.label, { left: (step - LABEL_WIDTH) / 2 }]}>
-        {bar.isToday && <View style={styles.today} />}
-        {bar.label ? (
-          <Text variant="badge" color="muted" allowFontScaling={false} style={styles.light}>
-            {bar.label}
-          </Text>
-        ) : null}
-      </View>
-    ),
+    labelComponent: () => (bar.isToday || bar.label ? labelOf(bar) : null),
   }));
 
   return (
     <BarChart
       {...{ data, barWidth, spacing }}
+      // The library ignores the same option on a single bar.
       barInnerComponent={(_, index = 0) => fillsOf(bars[index]!)}
       width={width - AXIS_WIDTH}
       height={PLOT_HEIGHT}
@@ -115,9 +118,10 @@ export function DayChart({ days, today }: { days: readonly Day[]; today: Calenda
   const t = useT();
   const language = useLanguage();
   const styles = useStyles();
-  const isDrawn = useDeferredValue(true, false);
+  const drawnDays = useDeferredValue(days, []);
   const width = Math.min(useWindowDimensions().width, PAGE_COLUMN.maxWidth) - 4 * SPACE.lg;
-  const bars = days.map((day) => barOf(day, days, today, language));
+  const barsOf = (some: readonly Day[]): Bar[] => some.map((day) => barOf(day, some, today, language));
+  const bars = barsOf(days);
   if (bars.every((bar) => heightOf(bar) === 0)) return null;
 
   const judged = days.filter(({ date, expectedMinutes }) => date < today && expectedMinutes);
@@ -135,8 +139,12 @@ export function DayChart({ days, today }: { days: readonly Day[]; today: Calenda
 
   return (
     <View accessible role="img" aria-label={alternative.join(' ')}>
-      <View aria-hidden {...INERT} style={styles.plot}>
-        {isDrawn && <Plot bars={bars} width={width} />}
+      <View
+        aria-hidden
+        {...INERT}
+        style={[styles.plot, drawnDays[0]?.date !== days[0]?.date && styles.outdated]}
+      >
+        {drawnDays.length > 0 && <Plot bars={barsOf(drawnDays)} width={width} />}
       </View>
       {legend.length > 1 && (
         <Row aria-hidden style={styles.legend}>
@@ -156,6 +164,7 @@ export function DayChart({ days, today }: { days: readonly Day[]; today: Calenda
 
 const useStyles = themedStyles((colors) => ({
   plot: { height: PLOT_HEIGHT + LABELS_HEIGHT, pointerEvents: 'none' },
+  outdated: { opacity: 0.3 },
   axis: { fontSize: 11, color: colors.muted },
   fills: {
     height: '100%',

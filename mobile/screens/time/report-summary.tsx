@@ -49,7 +49,7 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
         minutes={report.totalMinutes}
         trailing={<PeriodStatusChip status={report.status} />}
       />
-      <DayChart key={report.start} days={report.days} today={today} />
+      <DayChart days={report.days} today={today} />
       <Divider />
       <Figures figures={[...balanceFigures(report, today, voice), dateFigure(report, today, voice)]} />
       <ZoneNote />

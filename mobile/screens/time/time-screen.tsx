@@ -72,7 +72,7 @@ export function TimeScreen({ navigation, route }: RouteProps<'Time'>): ReactNode
               <PeriodStatusNotice period={shown} />
               <RefusedEntries entries={shown.entries} locked={locked} />
               <ReportSummary report={shown} />
-              <DayList key={start} report={shown} />
+              <DayList report={shown} />
             </>
           )}
         </QueryState>

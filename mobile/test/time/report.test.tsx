@@ -114,3 +114,23 @@ test('a running shift redraws nothing on the tab each second, and no day card ea
   await jumpTo('2026-09-04T18:05:00+02:00');
   expect(drawn().map(({ children }) => children)).not.toContain('08:00–16:30');
 });
+
+test('another period starts with all its days, and a card that reads the same opens its own day', async () => {
+  // February and March 2026 begin on the same weekday.
+  apiWith('2026-03-31T18:00:00+02:00', [
+    ['02-02 08:00', '02-02 16:00'],
+    ['03-02 08:00', '03-02 16:00'],
+  ]);
+  await openTimeTab();
+  await press('Worked', 'radio');
+  expect(dayNames()).toEqual(['Mon 2']);
+
+  await press('Previous period');
+  expect(dayNames()).toHaveLength(28);
+  await press('Worked', 'radio');
+  await press('Next period');
+  expect(dayNames()).toHaveLength(31);
+  await press('Previous period');
+  await openDay('Mon 2');
+  sees('Mon 2 Feb');
+});
