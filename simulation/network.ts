@@ -1,16 +1,16 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+/** In turns, each way. Requests and replies overtake each other. */
+const LONGEST_DELAY = 2;
 
 const html = (status, text) => ({ status, data: `<html>${text}</html>`, headers: {} });
 const lost = () => Promise.reject(new Error('Network Error'));
 
 /** Everything between the phones and the real server. */
 export class Network {
-  underWay = 0;
   /** Copies of accepted requests, which arrive again long after. */
   stragglers = [];
 
-  constructor({ app, dice, tally, dropsKeys }) {
-    Object.assign(this, { app, dice, tally, dropsKeys });
+  constructor({ app, turns, dice, tally, dropsKeys }) {
+    Object.assign(this, { app, turns, dice, tally, dropsKeys });
   }
 
   async deliver({ method, url, params, data, headers }) {
@@ -19,9 +19,10 @@ export class Network {
     if (data instanceof FormData) delete sent['Content-Type'];
     if (this.dropsKeys) delete sent['Idempotency-Key'];
     const query = Object.fromEntries(Object.entries(params ?? {}).filter(([, value]) => value !== undefined));
-    this.underWay++;
-    const reply = await this.app.inject({ method, url, query, payload: data, headers: sent });
-    this.underWay--;
+    const { app, turns, dice } = this;
+    await turns.skip(dice.between(0, LONGEST_DELAY));
+    const reply = await turns.take(() => app.inject({ method, url, query, payload: data, headers: sent }));
+    await turns.skip(dice.between(0, LONGEST_DELAY));
     if (reply.statusCode >= 500) this.tally.serverFaults++;
     return { status: reply.statusCode, data: reply.body, headers: reply.headers };
   }
@@ -53,10 +54,5 @@ export class Network {
 
   async releaseStragglers() {
     for (const request of this.stragglers.splice(0)) await this.deliver(request);
-  }
-
-  async quiet() {
-    for (let calmTurns = 0; calmTurns < 3; calmTurns = this.underWay > 0 ? 0 : calmTurns + 1)
-      await nextTurn();
   }
 }

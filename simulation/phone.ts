@@ -98,7 +98,8 @@ export class Phone {
     return {
       keep: setItem,
       uriOf: getItem,
-      partOf: (id) => getItem(id).then(async (uri) => uri && (await fetch(uri)).blob()),
+      partOf: (id) =>
+        getItem(id).then((uri) => uri && this.world.turns.take(async () => (await fetch(uri)).blob())),
       remove: removeItem,
       ids: async () => [...uris.keys()],
     };
@@ -106,8 +107,9 @@ export class Phone {
 
   /** Through the server's own sign-in page. */
   async signIn({ workEmail: email }) {
-    const { submit, verifier } = await browserOn(this.world.url).startSignIn();
-    const { returnedTo } = await submit({ email, password: PASSWORD });
+    const { turns, url } = this.world;
+    const { submit, verifier } = await turns.take(() => browserOn(url).startSignIn());
+    const { returnedTo } = await turns.take(() => submit({ email, password: PASSWORD }));
     const code = returnedTo.searchParams.get('code');
     await this.whileAlive(() =>
       this.session.signIn({ clientId: 'timecard', code, codeVerifier: verifier, redirectUri: REDIRECT }),

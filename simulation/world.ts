@@ -13,6 +13,7 @@ import { diceOf } from './dice';
 import { Ledger } from './ledger';
 import { Network } from './network';
 import { Phone } from './phone';
+import { Turns } from './turns';
 
 /** False if the app met a fault that the simulation caused. Any other error is a finding. */
 async function succeeds(work) {
@@ -34,7 +35,8 @@ export class World {
   static async start({ seed, tally, dropsKeys = false }) {
     const dice = diceOf(seed);
     vi.useFakeTimers({ now: new Date(NOW), toFake: ['Date', 'setTimeout', 'clearTimeout'] });
-    vi.spyOn(Math, 'random').mockImplementation(() => dice.between(0, 999) / 1000);
+    const jitter = diceOf(seed);
+    vi.spyOn(Math, 'random').mockImplementation(() => jitter.between(0, 999) / 1000);
     const server = await startCompany({ settings: { periodLength: 'week' }, rateLimit: 1e9 });
     await server.hr.patch('/hr/settings', { locationOnClock: 'optional' });
     const staff = [
@@ -44,12 +46,14 @@ export class World {
     ];
     for (const employee of staff) await setFirstPassword(server.db, employee, PASSWORD);
 
-    const network = new Network({ app: server.app, dice, tally, dropsKeys });
+    const turns = new Turns();
+    const network = new Network({ app: server.app, turns, dice, tally, dropsKeys });
     const world = Object.assign(new World(), {
       dice,
       tally,
       server,
       staff,
+      turns,
       network,
       url: await listen(server),
     });
@@ -69,17 +73,17 @@ export class World {
   }
 
   async step() {
-    const { dice } = this;
+    const { dice, turns } = this;
     const phone = dice.oneOf(this.phones);
-    await this.passTime();
+    await turns.take(() => this.passTime());
     if (dice.chance(15)) phone.signal = dice.weighted({ good: 3, poor: 5, none: 2, portal: 1 });
     if (dice.chance(10)) phone.disk = dice.weighted({ sound: 8, full: 1, failing: 2 });
     if (dice.chance(10)) phone.stepsToLive = dice.between(0, 25);
-    if (dice.chance(12)) await this.actAsHr();
+    if (dice.chance(12)) await turns.take(() => this.actAsHr());
     if (dice.chance(5)) await this.network.releaseStragglers();
     await succeeds(this.use(phone));
     // Now and then the next step begins while requests are still under way.
-    if (dice.chance(80)) await this.network.quiet();
+    if (dice.chance(80)) await turns.untilQuiet();
   }
 
   async use(phone) {
@@ -148,7 +152,7 @@ export class World {
         await phone.session.signOut();
         await phone.signIn(user);
         await phone.comeToFront();
-        await this.network.quiet();
+        await this.turns.untilQuiet();
         await look(phone, user);
         phone.kill();
       }
