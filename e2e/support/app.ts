@@ -14,16 +14,26 @@ export async function passSignInPage(page, open, { email, password }) {
   await closed;
 }
 
+/** The toast's see-through layer spans the screen, and axe judges no contrast under anything. */
+function hideToastLayer() {
+  const toast = document.querySelector<HTMLElement>('[data-testid=toastAnimatedContainer]');
+  if (!toast?.parentElement) return;
+  toast.parentElement.style.visibility = 'hidden';
+  toast.style.visibility = 'visible';
+}
+
 export async function expectAccessible(page) {
   // Evaluated rather than added as a script, which the page's content policy forbids.
   await page.evaluate(AXE);
+  await page.evaluate(hideToastLayer);
   const { violations, passes } = await page.evaluate(() => globalThis.axe.run());
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
   );
   expect(found).toEqual([]);
   // axe gives no verdict on text whose background it cannot work out.
-  expect(passes.map(({ id }) => id)).toContain('color-contrast');
+  const judged = passes.find(({ id }) => id === 'color-contrast')?.nodes.map(({ html }) => html);
+  expect(judged).toContainEqual(expect.stringMatching(/^<h[12]/));
 }
 
 /** What a person does with the phone, beyond tapping. */
