@@ -7,7 +7,7 @@ import {
   type Day,
   type Language,
 } from '@timecard/domain';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 // The package's index would add its eight other kinds of chart to the app.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
@@ -24,6 +24,7 @@ const LABEL_OVERHANG = 4;
 
 /** In hours. */
 interface Bar {
+  date: CalendarDate;
   worked: number;
   away: number;
   target: number;
@@ -35,6 +36,7 @@ function barOf(day: Day, days: readonly Day[], today: CalendarDate, language: La
   const away = day.absences.reduce((sum, { minutes }) => sum + (minutes ?? 0), 0);
   const monthLabel = weekdayOf(day.date) === 0 ? `${dayOfMonth(day.date)}` : '';
   return {
+    date: day.date,
     worked: day.workedMinutes / HOUR_MINUTES,
     away: away / HOUR_MINUTES,
     target: ((day.expectedMinutes ?? 0) + away) / HOUR_MINUTES,
@@ -118,10 +120,9 @@ export function DayChart({ days, today }: { days: readonly Day[]; today: Calenda
   const t = useT();
   const language = useLanguage();
   const styles = useStyles();
-  const drawnDays = useDeferredValue(days, []);
   const width = Math.min(useWindowDimensions().width, PAGE_COLUMN.maxWidth) - 4 * SPACE.lg;
-  const barsOf = (some: readonly Day[]): Bar[] => some.map((day) => barOf(day, some, today, language));
-  const bars = barsOf(days);
+  const bars = useMemo(() => days.map((day) => barOf(day, days, today, language)), [days, today, language]);
+  const drawnBars = useDeferredValue(bars, []);
   if (bars.every((bar) => heightOf(bar) === 0)) return null;
 
   const judged = days.filter(({ date, expectedMinutes }) => date < today && expectedMinutes);
@@ -142,9 +143,9 @@ export function DayChart({ days, today }: { days: readonly Day[]; today: Calenda
       <View
         aria-hidden
         {...INERT}
-        style={[styles.plot, drawnDays[0]?.date !== days[0]?.date && styles.outdated]}
+        style={[styles.plot, drawnBars[0]?.date !== bars[0]?.date && styles.outdated]}
       >
-        {drawnDays.length > 0 && <Plot bars={barsOf(drawnDays)} width={width} />}
+        {drawnBars.length > 0 && <Plot bars={drawnBars} width={width} />}
       </View>
       {legend.length > 1 && (
         <Row aria-hidden style={styles.legend}>
