@@ -115,7 +115,7 @@ test('a running shift redraws nothing on the tab each second, and no day card ea
   expect(drawn().map(({ children }) => children)).not.toContain('08:00–16:30');
 });
 
-test('another period starts with all its days, and a card that reads the same opens its own day', async () => {
+test('another period starts with all its days', async () => {
   // February and March 2026 begin on the same weekday.
   apiWith('2026-03-31T18:00:00+02:00', [
     ['02-02 08:00', '02-02 16:00'],
@@ -133,4 +133,18 @@ test('another period starts with all its days, and a card that reads the same op
   await press('Previous period');
   await openDay('Mon 2');
   sees('Mon 2 Feb');
+});
+
+test('a card that reads the same in the same place in another period opens its own day', async () => {
+  apiWith('2026-03-31T18:00:00+02:00', [
+    ['02-28 08:00', '02-28 16:00'],
+    ['03-28 08:00', '03-28 16:00'],
+  ]);
+  await openTimeTab();
+  await press('Worked', 'radio');
+  expect(dayNames()[0]).toBe('Sat 28');
+  await press('Previous period');
+  expect(dayNames()[0]).toBe('Sat 28');
+  await openDay('Sat 28');
+  sees('Sat 28 Feb');
 });
