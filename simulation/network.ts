@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 /** In turns, each way. Requests and replies overtake each other. */
 const LONGEST_DELAY = 2;
 
 const html = (status, text) => ({ status, data: `<html>${text}</html>`, headers: {} });
+const isBatch = ({ url }) => url === '/clock/batch';
+// A batch needs its keys, so they are made useless instead.
+const withNewKeys = (batch) => batch.replace(/(?<="idempotencyKey":")[^"]+/g, () => randomUUID());
 const lost = () => Promise.reject(new Error('Network Error'));
 
 /** Everything between the phones and the real server. */
@@ -18,11 +23,13 @@ export class Network {
     // A platform names a form's boundary itself.
     if (data instanceof FormData) delete sent['Content-Type'];
     if (this.dropsKeys) delete sent['Idempotency-Key'];
+    const payload = this.dropsKeys && isBatch({ url }) ? withNewKeys(data) : data;
     const query = Object.fromEntries(Object.entries(params ?? {}).filter(([, value]) => value !== undefined));
     const { app, turns, dice } = this;
     await turns.skip(dice.between(0, LONGEST_DELAY));
-    const reply = await turns.take(() => app.inject({ method, url, query, payload: data, headers: sent }));
+    const reply = await turns.take(() => app.inject({ method, url, query, payload, headers: sent }));
     await turns.skip(dice.between(0, LONGEST_DELAY));
+    if (isBatch({ url })) this.tally.batches++;
     if (reply.statusCode >= 500) this.tally.serverFaults++;
     return { status: reply.statusCode, data: reply.body, headers: reply.headers };
   }
@@ -33,7 +40,10 @@ export class Network {
     duplicate: async (request) => (await Promise.all([this.deliver(request), this.deliver(request)]))[1],
     lateDuplicate: async (request) => {
       const reply = await this.deliver(request);
-      if (reply.status < 300 && request.headers.has('Idempotency-Key')) this.stragglers.push(request);
+      const isKeyed = isBatch(request)
+        ? !JSON.parse(reply.data).refusal
+        : request.headers.has('Idempotency-Key');
+      if (reply.status < 300 && isKeyed) this.stragglers.push(request);
       return reply;
     },
     unavailable: async () => html(503, 'Service unavailable'),

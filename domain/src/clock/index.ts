@@ -1,3 +1,4 @@
+export * from './batch';
 export * from './changes';
 export * from './entry';
 export * from './phone-clock';

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { RefusalBody } from '@timecard/domain';
 
 import type { ReceiptFiles } from '@/services/receipt-files';
 
@@ -7,6 +8,12 @@ import type { Action, QueueItem } from './item';
 
 /** Order is kept within a lane, so a slow receipt never holds up a sick report. */
 export type Lane = 'time' | 'money';
+
+/** The answers to the first items of a request, and the refusal of the next one if it ended there. */
+export interface Verdicts {
+  results: unknown[];
+  refusal: RefusalBody | null;
+}
 
 interface ActionSpec<Input, Result> {
   /** Stored with each item, so it never changes. */
@@ -21,6 +28,8 @@ interface ActionSpec<Input, Result> {
   /** Bookkeeping: not shown as unsent, and dropped if refused. */
   quiet?: boolean;
   send(api: Api, item: QueueItem<Input>, receipts: ReceiptFiles): Promise<Result>;
+  /** Sends a run of items in one request. Kinds that have the same function share a run. */
+  sendTogether?: (api: Api, items: readonly QueueItem[]) => Promise<Verdicts>;
   /** Puts the server's answer into the cached queries, before the item leaves the queue. */
   settle(queries: QueryClient, result: Result): void;
   /** The query keys that `settle` writes to and that are fetched again afterwards. */

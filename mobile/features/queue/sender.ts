@@ -1,32 +1,26 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { Refusal } from '@timecard/domain';
+import { LARGEST_CLOCK_BATCH } from '@timecard/domain';
 
-import { Observable } from '@/services/observable';
-import type { ReceiptFiles } from '@/services/receipt-files';
-
-import type { Api } from '../api/client';
 import { ConnectionNeeded } from '@/services/connection-needed';
+import { Observable } from '@/services/observable';
 
 import type { Lane } from './action-kind';
+import { deliverFirst, type DeliverySetup } from './delivery';
 import type { QueueItem } from './item';
-import type { Queue } from './queue';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 // Settling stores the queue and the cache and redraws the screen, so a backlog is settled in batches.
-const LARGEST_BATCH = 100;
+const LARGEST_BATCH = LARGEST_CLOCK_BATCH;
 const SETTLED_SINGLY = 4;
 
-export interface SenderSetup {
-  queue: Queue;
-  api: Api;
+export interface SenderSetup extends DeliverySetup {
   queries: QueryClient;
-  receipts: ReceiptFiles;
   /** Stores the cached queries, so that an accepted action is still seen after a restart. */
   saveQueries: () => Promise<void>;
 }
 
-/** Sends one lane's items in order, one at a time, until they are all accepted or stuck. */
+/** Sends one lane's items in order, one request at a time, until they are all accepted or stuck. */
 export class LaneSender {
   /** The last try got no verdict from the server. */
   readonly stalled = new Observable(false);
@@ -100,19 +94,22 @@ export class LaneSender {
     accepted: Map<QueueItem, unknown>,
     touched: Set<string>,
   ): Promise<void> {
-    const { queue, api, receipts } = this.setup;
-    for (const item of batch) {
-      if (this.stopped || queue.holdOn(item) || !queue.items.get().includes(item)) return;
-      const kind = queue.kindOf(item);
-      try {
-        accepted.set(item, await kind.send(api, item, receipts));
-      } catch (error) {
-        if (!(error instanceof Refusal) || this.stopped) throw error;
-        await (kind.quiet ? queue.remove([item]) : queue.markFailed(item, error.toBody('en')));
-      }
+    const { queue } = this.setup;
+    while (!this.stopped) {
+      const rest = batch.slice(accepted.size);
+      const end = rest.findIndex((item) => queue.holdOn(item) || !queue.items.get().includes(item));
+      const ready = end < 0 ? rest : rest.slice(0, end);
+      if (ready.length === 0) return;
+
+      const { results, refusal } = await deliverFirst(ready, this.setup);
+      results.forEach((result, index) => accepted.set(ready[index]!, result));
+      const judged = ready.slice(0, results.length + (refusal ? 1 : 0));
+      const refused = judged.at(-1)!;
+      if (refusal && !this.stopped)
+        await (queue.kindOf(refused).quiet ? queue.remove([refused]) : queue.markFailed(refused, refusal));
       this.failedTries = 0;
-      for (const key of kind.touches) touched.add(key);
-      if (!accepted.has(item)) return;
+      for (const key of judged.flatMap((item) => queue.kindOf(item).touches)) touched.add(key);
+      if (refusal) return;
     }
   }
 

@@ -1,6 +1,8 @@
 import type {
   CalendarDate,
   ClockAction,
+  ClockBatch,
+  ClockBatchAnswer,
   ClockEntry,
   CurrentPeriod,
   EntryChange,
@@ -14,6 +16,9 @@ import type { Api } from '../api/client';
 
 export const postClockAction = (api: Api, data: ClockAction, idempotencyKey: string): Promise<ClockEntry> =>
   api.call({ method: 'POST', url: '/clock', data, idempotencyKey });
+
+export const postClockBatch = (api: Api, data: ClockBatch): Promise<ClockBatchAnswer> =>
+  api.call({ method: 'POST', url: '/clock/batch', data, proof: 'entries' });
 
 export const putEntry = (
   api: Api,

@@ -13,9 +13,10 @@ import {
 } from '@timecard/domain';
 
 import { ABSENCES, cacheReturnByClockIn } from '../absence/absence-cache';
-import { defineAction, type ActionKind } from '../queue/action-kind';
+import type { Api } from '../api/client';
+import { defineAction, type ActionKind, type Verdicts } from '../queue/action-kind';
 import type { QueueItem } from '../queue/item';
-import { deleteEntry, postClockAction, putEntry } from './calls';
+import { deleteEntry, postClockAction, postClockBatch, putEntry } from './calls';
 import { cacheEntry, DUE_PERIODS, PERIOD, PERIOD_LIST, uncacheEntry } from './period-cache';
 
 export const ENTRY_HISTORY = 'entry-history';
@@ -26,12 +27,27 @@ const onEntries = {
   settle: cacheEntry,
 } as const;
 
+const clockActionOf = ({ recordId, input }: QueueItem): ClockAction => ({
+  ...(input as ClockAction),
+  id: recordId,
+});
+
+const onTheClock = {
+  ...onEntries,
+  send: (api: Api, item: QueueItem): Promise<ClockEntry> =>
+    postClockAction(api, clockActionOf(item), item.key),
+  async sendTogether(api: Api, items: readonly QueueItem[]): Promise<Verdicts> {
+    const actions = items.map((item) => ({ ...clockActionOf(item), idempotencyKey: item.key }));
+    const { entries, refusal } = await postClockBatch(api, { actions });
+    return { results: entries, refusal };
+  },
+};
+
 /** In, or with `outAt` a whole entry. */
 export const entryStart = defineAction<ClockAction & { inAt: Instant }, ClockEntry>({
-  ...onEntries,
+  ...onTheClock,
   kind: 'entry.start',
   creates: true,
-  send: (api, { recordId, input, key }) => postClockAction(api, { ...input, id: recordId }, key),
   settle(queries: QueryClient, entry: ClockEntry) {
     cacheEntry(queries, entry);
     cacheReturnByClockIn(queries, entry);
@@ -39,10 +55,9 @@ export const entryStart = defineAction<ClockAction & { inAt: Instant }, ClockEnt
 });
 
 export const entryClose = defineAction<ClockAction & { outAt: Instant }, ClockEntry>({
-  ...onEntries,
+  ...onTheClock,
   kind: 'entry.close',
   independent: true,
-  send: (api, { recordId, input, key }) => postClockAction(api, { ...input, id: recordId }, key),
 });
 
 export const entryEdit = defineAction<EntryEdit, ClockEntry>({

@@ -1,16 +1,42 @@
-import { clockActionSchema, entryEditSchema, instant, withoutCoordinates } from '@timecard/domain';
+import {
+  clockActionSchema,
+  clockBatchSchema,
+  entryEditSchema,
+  instant,
+  Refusal,
+  withoutCoordinates,
+  type ClockAction,
+  type ClockEntry,
+} from '@timecard/domain';
+import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 
 import { employeeParams, findEmployee } from '../companies/staff';
 import { authorOf, hrAuthorOf } from '../http/author';
+import { languageOf } from '../http/errors';
 import { idParams } from '../http/input';
 import { wholeList } from '../http/paging';
 import type { Routes } from '../http/routes';
 import { closeEntryFor, correctEntry, deleteEntry, recordClockAction } from './actions';
 import { historyOf } from './queries';
-import { ENTRY, HISTORY } from './shapes';
+import { BATCH_ANSWER, ENTRY, HISTORY } from './shapes';
 
 export const clockRoutes: Routes = (api, { writer, read }) => {
+  // A key is compared as if sent to /clock, so an action may come alone in one try and in a batch in the next.
+  function record(
+    { account, headers }: Pick<FastifyRequest, 'account' | 'headers'>,
+    action: ClockAction,
+  ): Promise<ClockEntry> {
+    const author = authorOf({
+      account,
+      headers,
+      method: 'POST',
+      url: '/clock',
+      body: withoutCoordinates(action),
+    });
+    return writer.grouped(author, (write) => recordClockAction(write, action));
+  }
+
   api.post(
     '/clock',
     {
@@ -20,10 +46,31 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
         response: { 200: ENTRY },
       },
     },
-    (request) =>
-      writer.grouped(authorOf(request, withoutCoordinates(request.body)), (write) =>
-        recordClockAction(write, request.body),
-      ),
+    (request) => record(request, request.body),
+  );
+
+  api.post(
+    '/clock/batch',
+    {
+      schema: {
+        summary: 'Send clock actions in order, each as to /clock, until one is refused',
+        body: clockBatchSchema,
+        response: { 200: BATCH_ANSWER },
+      },
+    },
+    async (request) => {
+      const entries: ClockEntry[] = [];
+      try {
+        for (const { idempotencyKey, ...action } of request.body.actions) {
+          const headers = { ...request.headers, 'idempotency-key': idempotencyKey };
+          entries.push(await record({ account: request.account, headers }, action));
+        }
+        return { entries, refusal: null };
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { entries, refusal: error.toBody(languageOf(request)) };
+      }
+    },
   );
 
   api.put(

@@ -1,6 +1,7 @@
 import {
   AUTHORS,
   ENTRY_SOURCES,
+  type ClockBatchAnswer,
   type ClockEntry,
   type EntryChange,
   type EntryValues,
@@ -12,12 +13,15 @@ import {
   ID,
   INSTANT,
   INTEGER,
+  listOf,
   noted,
   NUMBER,
+  objectOf,
   oneOf,
   orNull,
   pageWith,
   record,
+  REFUSAL,
   TEXT,
   type Fields,
 } from '../http/shapes';
@@ -36,6 +40,11 @@ export const ENTRY = record<ClockEntry>('ClockEntry', {
   source: oneOf(ENTRY_SOURCES),
   clockSkewMinutes: noted(orNull(INTEGER), "How far ahead the phone's clock was, if over 5 minutes off."),
   lengthConfirmed: noted(BOOLEAN, 'The employee has said that this very long shift is right.'),
+});
+
+export const BATCH_ANSWER = objectOf<ClockBatchAnswer>({
+  entries: noted(listOf(ENTRY), 'One for each action from the first, as far as they were accepted.'),
+  refusal: noted(orNull(REFUSAL), 'Of the next action. Those after it were not tried.'),
 });
 
 const VALUES = orNull(record<EntryValues>('EntryValues', VALUE_FIELDS));

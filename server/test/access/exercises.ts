@@ -78,6 +78,9 @@ export function exercisesFor(records): Record<string, Exercise> {
     ...each('GET /periods/{id}, POST /periods/{id}/complete', { path: ['2026-08-01'] }),
     'POST /periods/{id}/reopen-request': { path: ['2026-08-01'], body: NOTE },
     'POST /clock': reusing(entry, { inAt: at('09-02 08:00'), outAt: at('09-02 09:00') }),
+    'POST /clock/batch': {
+      body: { actions: [{ id: entry.id, outAt: at('09-01 17:00'), idempotencyKey: 'key' }] },
+    },
     'PUT /clock/{id}': on(entry, { comment: 'Changed' }),
     ...each('GET /clock/{id}/history, DELETE /clock/{id}', on(entry)),
     'POST /absences': reusing(absence, { reasonCode: 'sick' }),

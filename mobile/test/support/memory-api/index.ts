@@ -108,6 +108,13 @@ export class MemoryApi {
     )({ api: this, employee, body, query: {}, now: new Date().toISOString() });
   }
 
+  /** A known idempotency key gets its first result. */
+  once(key, write) {
+    const result = this.results.get(key) ?? write();
+    if (key) this.results.set(key, result);
+    return result;
+  }
+
   adapter = async (config) => {
     const { kind, ms } = this.behaviour;
     if (kind === 'networkError') throw new Error('Network Error');
@@ -143,13 +150,13 @@ export class MemoryApi {
       return refusal(403, 'reauth_required', 'Sign in again.');
     if (method !== 'GET' && kind === 'refusal') return refusal(422, 'refused', message);
 
-    const key = headers['Idempotency-Key'];
     try {
       const handle = routeFor(ROUTES, method, url);
       if (!handle) throw notFound();
-      const result = this.results.get(key) ?? handle({ ...request, employee });
-      if (key) this.results.set(key, result);
-      return { status: 200, data: result };
+      return {
+        status: 200,
+        data: this.once(headers['Idempotency-Key'], () => handle({ ...request, employee })),
+      };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return { status: error.status, data: error.toBody(headers['Accept-Language']) };

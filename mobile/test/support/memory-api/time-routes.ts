@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import {
   absenceEndedByClockIn,
   approvePeriod,
+  attempt,
   clockActionSchema,
+  clockBatchSchema,
   closeEntry,
   completePeriod,
   editEntry,
@@ -16,6 +18,7 @@ import {
   periodBefore,
   periodDetailOf,
   periodOf,
+  Refusal,
   removeEntry,
   reopenPeriod,
   requestReopening,
@@ -80,6 +83,18 @@ export const timeRoutes = {
     const ended = open && absenceEndedByClockIn(open, entry, request.api.calendar);
     if (ended) store(request.employee.absences, ended);
     return recorded(request, action.outAt ? 'add' : 'in', entry.id, entry);
+  },
+  'POST /clock/batch'(request) {
+    const entries = [];
+    for (const { idempotencyKey, ...body } of parse(clockBatchSchema, request.body).actions) {
+      const entry = attempt(() =>
+        request.api.once(idempotencyKey, () => timeRoutes['POST /clock']({ ...request, body })),
+      );
+      if (entry instanceof Refusal)
+        return { entries, refusal: entry.toBody(request.headers['Accept-Language']) };
+      entries.push(entry);
+    }
+    return { entries, refusal: null };
   },
   'PUT /clock/:id': (request, id) =>
     recorded(request, 'edit', id, editEntry(id, parse(entryEditSchema, request.body), contextOf(request))),
