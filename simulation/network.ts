@@ -41,7 +41,7 @@ export class Network {
     lateDuplicate: async (request) => {
       const reply = await this.deliver(request);
       const isKeyed = isBatch(request)
-        ? !JSON.parse(reply.data).refusal
+        ? JSON.parse(reply.data).refusals?.length === 0
         : request.headers.has('Idempotency-Key');
       if (reply.status < 300 && isKeyed) this.stragglers.push(request);
       return reply;

@@ -20,6 +20,6 @@ export type ClockBatch = InferType<typeof clockBatchSchema>;
 export interface ClockBatchAnswer {
   /** One for each action from the first, as far as they were accepted. */
   entries: ClockEntry[];
-  /** Of the next action. Those after it were not tried, since they may depend on it. */
-  refusal: RefusalBody | null;
+  /** Of the next action, and of those after it that are refused too. `index` is the place in `actions`. */
+  refusals: (RefusalBody & { index: number })[];
 }

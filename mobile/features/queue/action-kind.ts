@@ -9,10 +9,11 @@ import type { Action, QueueItem } from './item';
 /** Order is kept within a lane, so a slow receipt never holds up a sick report. */
 export type Lane = 'time' | 'money';
 
-/** The answers to the first items of a request, and the refusal of the next one if it ended there. */
 export interface Verdicts {
+  /** The answers to the first items of a request. */
   results: unknown[];
-  refusal: RefusalBody | null;
+  /** `index` is the item's place in the request. */
+  refusals: (RefusalBody & { index: number })[];
 }
 
 interface ActionSpec<Input, Result> {

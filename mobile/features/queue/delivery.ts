@@ -27,8 +27,8 @@ export async function deliverFirst(items: readonly QueueItem[], setup: DeliveryS
 
   if (!sendTogether || run.length === 1) {
     return send(api, items[0]!, receipts).then(
-      (result) => ({ results: [result], refusal: null }),
-      (error: unknown) => ({ results: [], refusal: refusalIn(error) }),
+      (result) => ({ results: [result], refusals: [] }),
+      (error: unknown) => ({ results: [], refusals: [{ index: 0, ...refusalIn(error) }] }),
     );
   }
   return sendTogether(api, run).catch((error: unknown) => {

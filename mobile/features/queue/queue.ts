@@ -104,8 +104,16 @@ export class Queue {
     return this.holds.get(key);
   }
 
-  markFailed({ key }: QueueItem, refusal: RefusalBody): Promise<void> {
-    return this.changeItem(key, (item) => ({ ...item, refusal }));
+  /** A quiet item is dropped instead. */
+  markFailed(refused: ReadonlyMap<QueueItem, RefusalBody>): Promise<void> {
+    const refusals = new Map([...refused].map(([{ key }, refusal]) => [key, refusal]));
+    return this.change((items) =>
+      items.flatMap((item) => {
+        const refusal = refusals.get(item.key);
+        if (!refusal) return item;
+        return this.kindOf(item).quiet ? [] : { ...item, refusal };
+      }),
+    );
   }
 
   remove(done: Items): Promise<void> {

@@ -101,15 +101,14 @@ export class LaneSender {
       const ready = end < 0 ? rest : rest.slice(0, end);
       if (ready.length === 0) return;
 
-      const { results, refusal } = await deliverFirst(ready, this.setup);
+      const { results, refusals } = await deliverFirst(ready, this.setup);
       results.forEach((result, index) => accepted.set(ready[index]!, result));
-      const judged = ready.slice(0, results.length + (refusal ? 1 : 0));
-      const refused = judged.at(-1)!;
-      if (refusal && !this.stopped)
-        await (queue.kindOf(refused).quiet ? queue.remove([refused]) : queue.markFailed(refused, refusal));
+      const refused = new Map(refusals.map(({ index, ...refusal }) => [ready[index]!, refusal]));
+      if (refused.size > 0 && !this.stopped) await queue.markFailed(refused);
       this.failedTries = 0;
-      for (const key of judged.flatMap((item) => queue.kindOf(item).touches)) touched.add(key);
-      if (refusal) return;
+      for (const item of [...ready.slice(0, results.length), ...refused.keys()])
+        for (const key of queue.kindOf(item).touches) touched.add(key);
+      if (refused.size > 0) return;
     }
   }
 

@@ -38,8 +38,8 @@ const onTheClock = {
     postClockAction(api, clockActionOf(item), item.key),
   async sendTogether(api: Api, items: readonly QueueItem[]): Promise<Verdicts> {
     const actions = items.map((item) => ({ ...clockActionOf(item), idempotencyKey: item.key }));
-    const { entries, refusal } = await postClockBatch(api, { actions });
-    return { results: entries, refusal };
+    const { entries, refusals } = await postClockBatch(api, { actions });
+    return { results: entries, refusals };
   },
 };
 

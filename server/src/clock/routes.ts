@@ -3,10 +3,8 @@ import {
   clockBatchSchema,
   entryEditSchema,
   instant,
-  Refusal,
   withoutCoordinates,
   type ClockAction,
-  type ClockEntry,
 } from '@timecard/domain';
 import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
@@ -17,26 +15,29 @@ import { languageOf } from '../http/errors';
 import { idParams } from '../http/input';
 import { wholeList } from '../http/paging';
 import type { Routes } from '../http/routes';
+import type { Author } from '../writes/write';
 import { closeEntryFor, correctEntry, deleteEntry, recordClockAction } from './actions';
+import { recordClockBatch } from './batch';
 import { historyOf } from './queries';
 import { BATCH_ANSWER, ENTRY, HISTORY } from './shapes';
 
-export const clockRoutes: Routes = (api, { writer, read }) => {
-  // A key is compared as if sent to /clock, so an action may come alone in one try and in a batch in the next.
-  function record(
-    { account, headers }: Pick<FastifyRequest, 'account' | 'headers'>,
-    action: ClockAction,
-  ): Promise<ClockEntry> {
-    const author = authorOf({
-      account,
-      headers,
-      method: 'POST',
-      url: '/clock',
-      body: withoutCoordinates(action),
-    });
-    return writer.grouped(author, (write) => recordClockAction(write, action));
-  }
+/** A key is compared as if sent to /clock, so an action may come alone in one try and in a batch in the next. */
+function clockAuthorOf(
+  { account, headers }: FastifyRequest,
+  action: ClockAction,
+  key = headers['idempotency-key'],
+): Author {
+  const body = withoutCoordinates(action);
+  return authorOf({
+    account,
+    headers: { ...headers, 'idempotency-key': key },
+    method: 'POST',
+    url: '/clock',
+    body,
+  });
+}
 
+export const clockRoutes: Routes = (api, { writer, read }) => {
   api.post(
     '/clock',
     {
@@ -46,7 +47,8 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
         response: { 200: ENTRY },
       },
     },
-    (request) => record(request, request.body),
+    (request) =>
+      writer.grouped(clockAuthorOf(request, request.body), (write) => recordClockAction(write, request.body)),
   );
 
   api.post(
@@ -58,19 +60,13 @@ export const clockRoutes: Routes = (api, { writer, read }) => {
         response: { 200: BATCH_ANSWER },
       },
     },
-    async (request) => {
-      const entries: ClockEntry[] = [];
-      try {
-        for (const { idempotencyKey, ...action } of request.body.actions) {
-          const headers = { ...request.headers, 'idempotency-key': idempotencyKey };
-          entries.push(await record({ account: request.account, headers }, action));
-        }
-        return { entries, refusal: null };
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        return { entries, refusal: error.toBody(languageOf(request)) };
-      }
-    },
+    (request) =>
+      recordClockBatch(
+        writer,
+        request.body,
+        (action, key) => clockAuthorOf(request, action, key),
+        languageOf(request),
+      ),
   );
 
   api.put(

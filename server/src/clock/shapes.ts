@@ -21,7 +21,7 @@ import {
   orNull,
   pageWith,
   record,
-  REFUSAL,
+  REFUSAL_FIELDS,
   TEXT,
   type Fields,
 } from '../http/shapes';
@@ -44,7 +44,15 @@ export const ENTRY = record<ClockEntry>('ClockEntry', {
 
 export const BATCH_ANSWER = objectOf<ClockBatchAnswer>({
   entries: noted(listOf(ENTRY), 'One for each action from the first, as far as they were accepted.'),
-  refusal: noted(orNull(REFUSAL), 'Of the next action. Those after it were not tried.'),
+  refusals: noted(
+    listOf(
+      objectOf<ClockBatchAnswer['refusals'][number]>({
+        index: noted(INTEGER, 'The place in actions, from 0.'),
+        ...REFUSAL_FIELDS,
+      }),
+    ),
+    'Of the next action, and of those after it that are refused too. Send again any action that is in neither list.',
+  ),
 });
 
 const VALUES = orNull(record<EntryValues>('EntryValues', VALUE_FIELDS));

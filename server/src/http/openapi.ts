@@ -1,12 +1,12 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
-import { PHONE_TIME_HEADER } from '@timecard/domain';
+import { PHONE_TIME_HEADER, type RefusalBody } from '@timecard/domain';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { isSchema, type Schema } from 'yup';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { writeHeaders } from './author';
-import { REFUSAL } from './shapes';
+import { record, REFUSAL_FIELDS } from './shapes';
 
 declare module 'fastify' {
   interface FastifySchema {
@@ -14,6 +14,8 @@ declare module 'fastify' {
     unchecked?: FastifySchema;
   }
 }
+
+const REFUSAL = record<RefusalBody>('Refusal', REFUSAL_FIELDS);
 
 // yup describes every object as having an empty default.
 export const jsonSchemaOf = (schema: Schema): object =>

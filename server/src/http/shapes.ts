@@ -69,8 +69,6 @@ export const REFUSAL_FIELDS: Fields<RefusalBody> = {
   refId: optional(noted(TEXT, 'The record that stands in the way.')),
 };
 
-export const REFUSAL = record<RefusalBody>('Refusal', REFUSAL_FIELDS);
-
 /** An answer that is not JSON. */
 export const download = (...mediaTypes: string[]): object => ({
   content: Object.fromEntries(mediaTypes.map((type) => [type, { schema: BYTES }])),

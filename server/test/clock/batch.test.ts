@@ -21,9 +21,9 @@ const sendAlone = (employee, { idempotencyKey, ...action }) =>
 test('each action is judged on what the one before it stored', async () => {
   const { employee } = await startCompany();
 
-  const { entries, refusal } = await send(employee, [...shift('09-01'), ...shift('09-02')]);
+  const { entries, refusals } = await send(employee, [...shift('09-01'), ...shift('09-02')]);
 
-  expect(refusal).toBeNull();
+  expect(refusals).toEqual([]);
   expect(entries.map(({ outAt }) => outAt)).toEqual([null, at('09-01 12:00'), null, at('09-02 12:00')]);
   expect(await periodAt(employee)).toMatchObject({ entries: [entries[1], entries[3]], totalMinutes: 480 });
 });
@@ -35,11 +35,44 @@ test('a refusal ends the batch, keeps what came before, and is in the language a
   const [first, second, third] = ['09-01', '09-02', '09-03'].map(shift);
   const actions = [...first, { ...second[0], id: inTheWay.id }, ...third];
 
-  const { entries, refusal } = await send(employee, actions, { 'accept-language': 'sv' });
+  const { entries, refusals } = await send(employee, actions, { 'accept-language': 'sv' });
 
-  expect(refusal).toEqual({ code: 'id_taken', field: 'id', message: 'Detta id används redan.' });
+  expect(refusals).toEqual([{ index: 2, code: 'id_taken', field: 'id', message: 'Detta id används redan.' }]);
   expect(entries).toHaveLength(2);
   expect((await periodAt(employee)).entries).toEqual([entries[1]]);
+});
+
+test('a run of refusals is reported whole, and nothing after it is stored or judged', async () => {
+  const { employee } = await startCompany();
+  const later = await addShift(employee, '09-03 08:00', '09-03 12:00');
+  const actions = ['09-01', '09-02', '09-04', '08-31'].flatMap(shift);
+
+  const { entries, refusals } = await send(employee, actions);
+
+  expect(entries).toEqual([]);
+  expect(refusals).toMatchObject([0, 2].map((index) => ({ index, refId: later.id })));
+  expect((await periodAt(employee)).entries).toEqual([later]);
+  expect((await send(employee, actions.slice(4, 6))).entries).toHaveLength(2);
+});
+
+test('nothing is refused for lack of an Out that would pass', async () => {
+  const { employee } = await startCompany();
+  const [clockIn, clockOut] = shift('09-01');
+  const tooEarly = { ...clockOut, outAt: at('09-01 07:00'), idempotencyKey: randomUUID() };
+
+  const { refusals } = await send(employee, [clockIn, tooEarly, clockOut, ...shift('09-02')]);
+
+  expect(refusals.map(({ index }) => index)).toEqual([1]);
+});
+
+test('an action that an earlier try stored is never reported as refused', async () => {
+  const { employee } = await startCompany();
+  const stored = shift('09-02');
+  await send(employee, stored);
+
+  const answer = await send(employee, [...shift('09-01'), ...stored]);
+
+  expect(answer).toMatchObject({ entries: [], refusals: [{ index: 0 }] });
 });
 
 test('an action gets its first answer again, whether it comes alone or in a batch', async () => {
@@ -60,7 +93,10 @@ test('a key that was used for another action is refused', async () => {
 
   const answer = await send(employee, [clockIn, { ...clockOut, idempotencyKey: clockIn.idempotencyKey }]);
 
-  expect(answer).toMatchObject({ entries: [{ outAt: null }], refusal: { code: 'idempotency_key_reused' } });
+  expect(answer).toMatchObject({
+    entries: [{ outAt: null }],
+    refusals: [{ code: 'idempotency_key_reused' }],
+  });
 });
 
 test('one batch sent to two nodes at once is stored once', async () => {

@@ -91,10 +91,13 @@ export const timeRoutes = {
         request.api.once(idempotencyKey, () => timeRoutes['POST /clock']({ ...request, body })),
       );
       if (entry instanceof Refusal)
-        return { entries, refusal: entry.toBody(request.headers['Accept-Language']) };
+        return {
+          entries,
+          refusals: [{ index: entries.length, ...entry.toBody(request.headers['Accept-Language']) }],
+        };
       entries.push(entry);
     }
-    return { entries, refusal: null };
+    return { entries, refusals: [] };
   },
   'PUT /clock/:id': (request, id) =>
     recorded(request, 'edit', id, editEntry(id, parse(entryEditSchema, request.body), contextOf(request))),
