@@ -1,9 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
-import { isPostgres, type Database } from '../db/database';
+import type { Database } from '../db/database';
 
-// SQLite takes 32,766 values in a statement.
 const ROWS_AT_A_TIME = 500;
 const FILES_AT_A_TIME = 4;
 
@@ -12,14 +11,14 @@ interface Column {
   type: string;
 }
 
-interface Table {
+export interface Table {
   name: string;
   columns: Column[];
   batchSize: number;
 }
 
 /** The tables with data, in the order they were made, which puts each after those that it refers to. */
-function tablesOf(archive: Sqlite.Database): Table[] {
+export function tablesOf(archive: Sqlite.Database): Table[] {
   const names = archive
     .prepare<[], string>(
       "select name from sqlite_schema where type = 'table' and name not like 'sqlite_%' and name <> 'migrations' order by rowid",
@@ -39,7 +38,10 @@ function tablesOf(archive: Sqlite.Database): Table[] {
   });
 }
 
-async function withArchive(file: string, work: (archive: Sqlite.Database) => Promise<void>): Promise<void> {
+export async function withArchive(
+  file: string,
+  work: (archive: Sqlite.Database) => Promise<void>,
+): Promise<void> {
   const archive = new Sqlite(file);
   await work(archive).finally(() => archive.close());
 }
@@ -84,62 +86,4 @@ export const copyFromPostgres = (db: Database, file: string): Promise<void> =>
         }
         archive.exec(`${indexes}; commit`);
       }),
-  );
-
-type Insert = (into: string, columns: Column[], rows: unknown[][]) => CompiledQuery;
-
-const POSTGRES_FORMS: Record<string, string> = { blob: 'bytea', integer: 'bigint' };
-
-/** A list for each column, so that the statement stays prepared. */
-const postgresInsert: Insert = (into, columns, rows) => {
-  const lists = columns.map(({ type }, index) => `$${index + 1}::${POSTGRES_FORMS[type] ?? type}[]`);
-  return CompiledQuery.raw(
-    `${into} overriding system value select * from unnest(${lists.join()})`,
-    columns.map((_, index) => rows.map((row) => row[index])),
-  );
-};
-
-const sqliteInsert: Insert = (into, columns, rows) => {
-  const holes = `(${columns.map(() => '?').join()})`;
-  return CompiledQuery.raw(`${into} values ${rows.map(() => holes).join()}`, rows.flat());
-};
-
-async function fillTable(
-  trx: Database,
-  archive: Sqlite.Database,
-  { name, columns, batchSize }: Table,
-): Promise<void> {
-  const into = `insert into "${name}" (${columns.map((column) => `"${column.name}"`).join()})`;
-  const insertOf = isPostgres(trx) ? postgresInsert : sqliteInsert;
-  const batch: unknown[][] = [];
-  const flush = async (): Promise<unknown> =>
-    batch.length > 0 && trx.executeQuery(insertOf(into, columns, batch.splice(0)));
-  for (const row of archive.prepare<[], unknown[]>(`select * from "${name}"`).raw().iterate()) {
-    if (batch.push(row) === batchSize) await flush();
-  }
-  await flush();
-}
-
-/** PostgreSQL does not count ids that it was given, and would hand them out again. */
-async function advanceIds(trx: Database): Promise<void> {
-  const { rows } = await sql<{ table: string; column: string }>`
-    select table_name as "table", column_name as "column" from information_schema.columns
-    where is_identity = 'YES' and table_schema = current_schema()`.execute(trx);
-  for (const { table, column } of rows) {
-    await sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.id(column)})) from ${sql.id(table)}`.execute(
-      trx,
-    );
-  }
-}
-
-/** Replaces the rows of either database with those of a SQLite file of the same schema, all or nothing. */
-export const copyInto = (db: Database, file: string): Promise<void> =>
-  withArchive(file, (archive) =>
-    db.transaction().execute(async (trx) => {
-      for (const table of tablesOf(archive)) {
-        await sql`delete from ${sql.id(table.name)}`.execute(trx);
-        await fillTable(trx, archive, table);
-      }
-      if (isPostgres(trx)) await advanceIds(trx);
-    }),
   );

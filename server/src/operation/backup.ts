@@ -8,10 +8,18 @@ import { sql } from 'kysely';
 import { isPostgres, type Database } from '../db/database';
 import { codeOf } from '../db/errors';
 import { openDatabase, sqliteFileIn } from '../db/storage';
-import { copyFromPostgres, copyInto } from './archive';
+import { copyFromPostgres } from './archive';
+import { copyInto } from './from-archive';
 
 const hasCompany = async (db: Database): Promise<boolean> =>
   (await db.selectFrom('companies').select('id').limit(1).execute()).length > 0;
+
+async function isWhole(db: Database): Promise<boolean> {
+  const faults = await sql`
+    select 1 from pragma_integrity_check where integrity_check <> 'ok'
+    union all select 1 from pragma_foreign_key_check limit 1`.execute(db);
+  return faults.rows.length === 0 && hasCompany(db);
+}
 
 async function inScratchFolder(parent: string, work: (dataDir: string) => Promise<void>): Promise<void> {
   const dataDir = await mkdtemp(join(parent, '.timecard-'));
@@ -50,7 +58,7 @@ export async function restore(db: Database, file: string): Promise<void> {
     await copyFile(file, sqliteFileIn(dataDir));
     await chmod(sqliteFileIn(dataDir), 0o600);
     const backup = await openDatabase({ dataDir });
-    if (!(await hasCompany(backup).finally(() => backup.destroy()))) throw damaged;
+    if (!(await isWhole(backup).finally(() => backup.destroy()))) throw damaged;
     await copyInto(db, sqliteFileIn(dataDir));
   }).catch((error: unknown) => {
     throw /^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error)) ? damaged : error;
