@@ -40,10 +40,10 @@ export class Network {
     duplicate: async (request) => (await Promise.all([this.deliver(request), this.deliver(request)]))[1],
     lateDuplicate: async (request) => {
       const reply = await this.deliver(request);
-      const isKeyed = isBatch(request)
+      const isRepeatable = isBatch(request)
         ? JSON.parse(reply.data).refusals?.length === 0
         : request.headers.has('Idempotency-Key');
-      if (reply.status < 300 && isKeyed) this.stragglers.push(request);
+      if (reply.status < 300 && isRepeatable) this.stragglers.push(request);
       return reply;
     },
     unavailable: async () => html(503, 'Service unavailable'),

@@ -65,4 +65,6 @@ export const text = (maxLength: number = MAX_TEXT_LENGTH): StringSchema =>
 export const filledText = (maxLength?: number): StringSchema =>
   text(maxLength).test({ name: 'filled', message: REQUIRED, test: (value) => value?.trim() !== '' });
 
+export const idempotencyKey = (): StringSchema => text(200).min(1);
+
 export const wholeNumber = (min: number, max: number): NumberSchema => number().integer().min(min).max(max);

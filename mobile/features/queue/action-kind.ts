@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { RefusalBody } from '@timecard/domain';
+import type { PlacedRefusal } from '@timecard/domain';
 
 import type { ReceiptFiles } from '@/services/receipt-files';
 
@@ -12,8 +12,7 @@ export type Lane = 'time' | 'money';
 export interface Verdicts {
   /** The answers to the first items of a request. */
   results: unknown[];
-  /** `index` is the item's place in the request. */
-  refusals: (RefusalBody & { index: number })[];
+  refusals: PlacedRefusal[];
 }
 
 interface ActionSpec<Input, Result> {

@@ -18,15 +18,22 @@ function refusalIn(error: unknown): RefusalBody {
   throw error;
 }
 
-/** Sends the first item, with as many of the next as can share its request. Throws if no verdict comes. */
-export async function deliverFirst(items: readonly QueueItem[], setup: DeliverySetup): Promise<Verdicts> {
-  const { queue, api, receipts } = setup;
-  const { send, sendTogether } = queue.kindOf(items[0]!);
-  const end = items.findIndex((item) => queue.kindOf(item).sendTogether !== sendTogether);
-  const run = end < 0 ? items : items.slice(0, end);
+/** The first items, as far as they are unchanged, ready and can share one request. */
+export function firstRun(items: readonly QueueItem[], queue: Queue): readonly QueueItem[] {
+  const together = items[0] && queue.kindOf(items[0]).sendTogether;
+  const end = items.findIndex((item, index) => {
+    const shares = index === 0 || (together && queue.kindOf(item).sendTogether === together);
+    return !shares || queue.holdOn(item) || !queue.items.get().includes(item);
+  });
+  return end < 0 ? items : items.slice(0, end);
+}
 
+/** Gets a verdict on at least the first item of a run, or throws. */
+export async function deliverRun(run: readonly QueueItem[], setup: DeliverySetup): Promise<Verdicts> {
+  const { queue, api, receipts } = setup;
+  const { send, sendTogether } = queue.kindOf(run[0]!);
   if (!sendTogether || run.length === 1) {
-    return send(api, items[0]!, receipts).then(
+    return send(api, run[0]!, receipts).then(
       (result) => ({ results: [result], refusals: [] }),
       (error: unknown) => ({ results: [], refusals: [{ index: 0, ...refusalIn(error) }] }),
     );
@@ -34,6 +41,6 @@ export async function deliverFirst(items: readonly QueueItem[], setup: DeliveryS
   return sendTogether(api, run).catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     // A request that is too large, or has one malformed item, is no verdict on the others.
-    return deliverFirst(run.slice(0, Math.ceil(run.length / 2)), setup);
+    return deliverRun(run.slice(0, Math.ceil(run.length / 2)), setup);
   });
 }

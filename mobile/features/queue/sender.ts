@@ -5,7 +5,7 @@ import { ConnectionNeeded } from '@/services/connection-needed';
 import { Observable } from '@/services/observable';
 
 import type { Lane } from './action-kind';
-import { deliverFirst, type DeliverySetup } from './delivery';
+import { deliverRun, firstRun, type DeliverySetup } from './delivery';
 import type { QueueItem } from './item';
 
 const FIRST_RETRY_MS = 1000;
@@ -96,12 +96,10 @@ export class LaneSender {
   ): Promise<void> {
     const { queue } = this.setup;
     while (!this.stopped) {
-      const rest = batch.slice(accepted.size);
-      const end = rest.findIndex((item) => queue.holdOn(item) || !queue.items.get().includes(item));
-      const ready = end < 0 ? rest : rest.slice(0, end);
+      const ready = firstRun(batch.slice(accepted.size), queue);
       if (ready.length === 0) return;
 
-      const { results, refusals } = await deliverFirst(ready, this.setup);
+      const { results, refusals } = await deliverRun(ready, this.setup);
       results.forEach((result, index) => accepted.set(ready[index]!, result));
       const refused = new Map(refusals.map(({ index, ...refusal }) => [ready[index]!, refusal]));
       if (refused.size > 0 && !this.stopped) await queue.markFailed(refused);

@@ -5,6 +5,7 @@ import {
   type ClockBatchAnswer,
   type ClockEntry,
   type Language,
+  type PlacedRefusal,
 } from '@timecard/domain';
 
 import type { Author, Write } from '../writes/write';
@@ -30,7 +31,7 @@ export async function recordClockBatch(
   language: Language,
 ): Promise<ClockBatchAnswer> {
   const entries: ClockEntry[] = [];
-  const refusals: ClockBatchAnswer['refusals'] = [];
+  const refusals: PlacedRefusal[] = [];
   const neverStarted = new Set<string>();
   for (const [index, { idempotencyKey, ...action }] of actions.entries()) {
     if (action.id && neverStarted.has(action.id)) continue;

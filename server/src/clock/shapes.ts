@@ -5,6 +5,7 @@ import {
   type ClockEntry,
   type EntryChange,
   type EntryValues,
+  type PlacedRefusal,
 } from '@timecard/domain';
 
 import {
@@ -46,7 +47,7 @@ export const BATCH_ANSWER = objectOf<ClockBatchAnswer>({
   entries: noted(listOf(ENTRY), 'One for each action from the first, as far as they were accepted.'),
   refusals: noted(
     listOf(
-      objectOf<ClockBatchAnswer['refusals'][number]>({
+      objectOf<PlacedRefusal>({
         index: noted(INTEGER, 'The place in actions, from 0.'),
         ...REFUSAL_FIELDS,
       }),

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { instant, parse, PHONE_TIME_HEADER, text } from '@timecard/domain';
+import { idempotencyKey, instant, parse, PHONE_TIME_HEADER } from '@timecard/domain';
 import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 
@@ -8,7 +8,7 @@ import type { Author } from '../writes/write';
 
 const KEY_HEADER = 'Idempotency-Key';
 
-export const writeHeaders = object({ [KEY_HEADER]: text(200).min(1), [PHONE_TIME_HEADER]: instant() });
+export const writeHeaders = object({ [KEY_HEADER]: idempotencyKey(), [PHONE_TIME_HEADER]: instant() });
 
 type Request = Pick<FastifyRequest, 'headers' | 'method' | 'url' | 'body'>;
 
