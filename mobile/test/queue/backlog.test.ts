@@ -55,6 +55,17 @@ test('what was accepted before the signal broke is shown as sent', async () => {
   expect(states()).toEqual([...Array(SHIFTS - 4).fill('synced'), ...Array(4).fill('local')]);
 });
 
+test('a batch is shown as sent even if the request right after it gets no answer', async () => {
+  api.failNetwork();
+  await dropEntry(account, account.timeBook.get().entries[0].id);
+  for (const day of [21, 22, 23, 24, 25]) await addEntry(account, shift(day));
+  await account.sendNow();
+  api.succeed();
+  afterBatch = api.failNetwork;
+  await account.sendNow();
+  expect(states()).toEqual([...Array(SHIFTS - 1).fill('synced'), ...Array(5).fill('local')]);
+});
+
 test('a refusal in the middle holds up nothing else', async () => {
   api.seed('POST /clock', { ...shift(8), inAt: '2026-08-08T07:00:00.000Z' });
   await account.sendNow();
